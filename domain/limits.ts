@@ -1,0 +1,13 @@
+export const MAX_LINE_QUANTITY = 20;
+export const MAX_CART_LINE_COUNT = 100;
+export const MAX_LINE_OPTION_COUNT = 100;
+export const MAX_NOTE_LENGTH = 200;
+export const MAX_TIP_CENTS = 50_000;
+export const MAX_NAME_LENGTH = 100;
+export const MAX_ADDRESS_FIELD_LENGTH = 100;
+export const MAX_VEHICLE_FIELD_LENGTH = 40;
+export const MAX_PLATE_LENGTH = 10;
+export const MAX_LOCATION_QUERY_LENGTH = 200;
+export const MAX_CHAT_MESSAGE_LENGTH = 2_000;
+export const MAX_PAYMENT_TOKEN_LENGTH = 10_000;
+export const DISCOVER_RADIUS_MI = 15;

@@ -1,0 +1,21 @@
+const nodeProject = {
+  testEnvironment: 'node',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  transform: { '\\.tsx?$': 'babel-jest' },
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{domain,utils,constants,functions,scripts,dev}/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/{functions,rules,scripts}/**/*.test.ts'],
+    },
+  ],
+};
