@@ -2,6 +2,7 @@ const nodeProject = {
   testEnvironment: 'node',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   transform: { '\\.tsx?$': 'babel-jest' },
+  setupFiles: ['<rootDir>/test/support/environment.ts'],
 };
 
 module.exports = {
