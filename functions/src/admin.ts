@@ -1,0 +1,11 @@
+import type { App } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+
+/** Returns the Admin SDK clients of `app`. Call it once per app, before any other use. */
+export function createAdminClients(app: App) {
+  const firestore = getFirestore(app);
+  // The schemas represent an absent optional field as `undefined`.
+  firestore.settings({ ignoreUndefinedProperties: true });
+  return { firestore, auth: getAuth(app) };
+}
