@@ -1,0 +1,54 @@
+import { GooglePayButton, GooglePayButtonConstants } from '@google/react-native-make-payment';
+import { useState } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import {
+  canPayWithGooglePay,
+  listAllowedPaymentMethods,
+  requestGooglePayToken,
+} from '@/services/google-pay';
+import type { GooglePay, GooglePayButtonProps, GooglePayConfig } from '@/types/google-pay';
+
+interface NativeButtonProps extends GooglePayButtonProps {
+  config: GooglePayConfig;
+}
+
+function NativeButton({ config, totalCents, onToken, onError }: NativeButtonProps) {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isDarkTheme = useColorScheme() === 'dark';
+
+  function openSheet() {
+    setIsSheetOpen(true);
+    requestGooglePayToken(config, totalCents)
+      .then((token) => {
+        if (token) onToken(token);
+      }, onError)
+      .finally(() => setIsSheetOpen(false));
+  }
+
+  if (!GooglePayButtonConstants) return null;
+  const { Themes, Types } = GooglePayButtonConstants;
+  return (
+    <GooglePayButton
+      allowedPaymentMethods={listAllowedPaymentMethods(config)}
+      type={Types.Order}
+      theme={isDarkTheme ? Themes.Light : Themes.Dark}
+      radius={16}
+      disabled={isSheetOpen}
+      onPress={openSheet}
+      style={styles.button}
+    />
+  );
+}
+
+export function createGooglePay(config: GooglePayConfig): GooglePay {
+  return {
+    canPay: () => canPayWithGooglePay(config),
+    Button: (props) => <NativeButton config={config} {...props} />,
+  };
+}
+
+const styles = StyleSheet.create({
+  // Offsets the 8-point margin that the package puts around the native view.
+  button: { width: 'auto', margin: -8 },
+});
