@@ -1,0 +1,21 @@
+import { onAuthStateChanged } from 'firebase/auth';
+
+import type { FirebaseConnection } from './firebase';
+
+export type Session =
+  | { status: 'restoring' | 'guest'; uid: null }
+  | { status: 'signed_in'; uid: string; email: string };
+
+/** An account with an unverified e-mail owns no data, so it is reported as a guest. */
+export function subscribeToSession(
+  { auth }: FirebaseConnection,
+  onChange: (session: Session) => void,
+): () => void {
+  return onAuthStateChanged(auth, (user) => {
+    onChange(
+      user?.email && user.emailVerified
+        ? { status: 'signed_in', uid: user.uid, email: user.email }
+        : { status: 'guest', uid: null },
+    );
+  });
+}
