@@ -1,0 +1,64 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { menuCategorySchema } from '@/domain/schemas/menu';
+
+import { buildDocuments } from './build-documents';
+import type { Catalog, CatalogRestaurant } from './catalog-schema';
+
+const CONCURRENT_TRANSACTION_COUNT = 25;
+
+type WriteOutcome = 'created' | 'updated' | 'unchanged';
+
+/** Replaces one restaurant and its menu in a transaction that writes only changed documents. */
+function writeRestaurant(firestore: Firestore, entry: CatalogRestaurant): Promise<WriteOutcome> {
+  const restaurantReference = firestore.collection('restaurants').doc(entry.id);
+  const menuReference = restaurantReference.collection('menuCategories');
+
+  return firestore.runTransaction(async (transaction) => {
+    const storedRestaurant = await transaction.get(restaurantReference);
+    const storedMenu = await transaction.get(menuReference);
+    const storedCategories = new Map(storedMenu.docs.map((stored) => [stored.id, stored.data()]));
+    const { restaurant, categories } = buildDocuments(entry, {
+      isPaused: storedRestaurant.get('acceptingOrders') === false,
+      // A malformed stored category has no flags to keep, and the import replaces it.
+      categories: storedMenu.docs.flatMap(
+        (stored) => menuCategorySchema.safeParse(stored.data()).data ?? [],
+      ),
+    });
+
+    const isRestaurantChanged = !isDeepStrictEqual(storedRestaurant.data(), restaurant);
+    const changedCategories = categories.filter(
+      (category) => !isDeepStrictEqual(storedCategories.get(category.id), category),
+    );
+    const categoryIds = new Set(categories.map((category) => category.id));
+    const removedCategories = storedMenu.docs.filter((stored) => !categoryIds.has(stored.id));
+    if (!isRestaurantChanged && changedCategories.length + removedCategories.length === 0) {
+      return 'unchanged';
+    }
+
+    transaction.set(restaurantReference, restaurant);
+    changedCategories.forEach((category) =>
+      transaction.set(menuReference.doc(category.id), category),
+    );
+    removedCategories.forEach((stored) => transaction.delete(stored.ref));
+    return storedRestaurant.exists ? 'updated' : 'created';
+  });
+}
+
+/** Returns the restaurant count per outcome. Restaurants absent from `catalog` are not changed. */
+export async function writeCatalog(
+  firestore: Firestore,
+  { restaurants }: Catalog,
+): Promise<Record<WriteOutcome, number>> {
+  const outcomeCounts = { created: 0, updated: 0, unchanged: 0 };
+  for (let index = 0; index < restaurants.length; index += CONCURRENT_TRANSACTION_COUNT) {
+    const batch = restaurants.slice(index, index + CONCURRENT_TRANSACTION_COUNT);
+    const outcomes = await Promise.all(batch.map((entry) => writeRestaurant(firestore, entry)));
+    for (const outcome of outcomes) {
+      outcomeCounts[outcome] += 1;
+    }
+  }
+  return outcomeCounts;
+}
