@@ -1,0 +1,50 @@
+import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
+import { HttpsError } from 'firebase-functions/https';
+
+import { isCardExpired } from '@/domain/card';
+import { paymentMethodSchema } from '@/domain/schemas/payment-method';
+import type { PaymentMethod } from '@/domain/schemas/payment-method';
+import { parseSnapshot } from '@/domain/snapshot';
+
+import type { Dependencies } from '../dependencies';
+
+export function getCardsRef(firestore: Firestore, userId: string): CollectionReference {
+  return firestore.collection(`users/${userId}/paymentMethods`);
+}
+
+/**
+ * Replaces the cards of `userId` with the result of `getNextCards`, in one transaction that leaves
+ * exactly one default among any remaining cards.
+ */
+export async function updateSavedCards(
+  { firestore, getNow }: Dependencies,
+  userId: string,
+  getNextCards: (cards: PaymentMethod[]) => PaymentMethod[],
+): Promise<void> {
+  const cardsRef = getCardsRef(firestore, userId);
+
+  await firestore.runTransaction(async (transaction) => {
+    // Reading the profile serializes this transaction with deleteAccount.
+    const profile = await transaction.get(firestore.doc(`users/${userId}`));
+    if (!profile.exists) throw new HttpsError('permission-denied', `User ${userId} was deleted`);
+
+    const snapshot = await transaction.get(cardsRef);
+    const cards = snapshot.docs.map((card) => parseSnapshot(paymentMethodSchema, card));
+    const nextCards = getNextCards(cards);
+    const defaultCard = selectDefaultCard(nextCards, getNow());
+
+    for (const { id } of cards) {
+      if (!nextCards.some((card) => card.id === id)) transaction.delete(cardsRef.doc(id));
+    }
+    for (const { id, ...fields } of nextCards) {
+      transaction.set(cardsRef.doc(id), { ...fields, userId, isDefault: id === defaultCard?.id });
+    }
+  });
+}
+
+/** An expired card is the default only while every card is expired. */
+function selectDefaultCard(cards: PaymentMethod[], now: Date): PaymentMethod | undefined {
+  const validCards = cards.filter((card) => !isCardExpired(card, now));
+  const candidates = validCards.length > 0 ? validCards : cards;
+  return candidates.find((card) => card.isDefault) ?? candidates[0];
+}
