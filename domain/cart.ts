@@ -42,8 +42,7 @@ export function addCartLine(
   line: NamedCartLine,
   insertionIndex = lines.length,
 ): CartUpdate {
-  const lineKey = getLineKey(line);
-  const matchingLine = lines.find((candidate) => getLineKey(candidate) === lineKey);
+  const matchingLine = lines[findLineIndex(lines, line)];
   if (matchingLine) {
     const qty = matchingLine.qty + line.qty;
     const mergedLine = { ...line, qty: Math.min(qty, MAX_LINE_QUANTITY) };
@@ -56,15 +55,24 @@ export function addCartLine(
   return { lines: [...lines.slice(0, insertionIndex), line, ...lines.slice(insertionIndex)] };
 }
 
-export function removeCartLine(lines: NamedCartLine[], lineIndex: number): NamedCartLine[] {
+export function removeCartLine(lines: NamedCartLine[], line: CartLine): NamedCartLine[] {
+  const lineIndex = findLineIndex(lines, line);
   return lines.filter((_line, index) => index !== lineIndex);
 }
 
-/** Replaces the line at `lineIndex`. The new line merges when another line has its key. */
+/** Replaces the line with the key of `line`. `newLine` merges when another line has its key. */
 export function replaceCartLine(
   lines: NamedCartLine[],
-  lineIndex: number,
-  line: NamedCartLine,
+  line: CartLine,
+  newLine: NamedCartLine,
 ): CartUpdate {
-  return addCartLine(removeCartLine(lines, lineIndex), line, lineIndex);
+  const lineIndex = findLineIndex(lines, line);
+  return lineIndex === -1
+    ? { lines }
+    : addCartLine(removeCartLine(lines, line), newLine, lineIndex);
+}
+
+function findLineIndex(lines: CartLine[], line: CartLine): number {
+  const lineKey = getLineKey(line);
+  return lines.findIndex((candidate) => getLineKey(candidate) === lineKey);
 }
