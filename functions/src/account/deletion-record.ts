@@ -1,13 +1,12 @@
 import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from '@/domain/schemas/common';
+import { dateSchema } from '@/domain/schemas/common';
 
 export const DELETIONS_COLLECTION = 'accountDeletions';
 
-/** Exists from the removal of a profile until the rest of the account is erased. `id` is the uid. */
+/** Exists from the removal of a profile until the rest of the account is erased. */
 export const deletionRecordSchema = z.object({
-  id: idSchema,
   email: z.string(),
   gatewayTokens: z.array(z.string()),
   attemptedAt: dateSchema,

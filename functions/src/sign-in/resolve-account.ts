@@ -21,7 +21,7 @@ export async function resolveAccount(dependencies: Dependencies, email: string):
   if (user.emailVerified) return user.uid;
 
   const profileEmail: string = profile.get('email') ?? email;
-  if (profileEmail === email) {
+  if (profileEmail.toLowerCase() === email) {
     await claimAuthUser(auth, user.uid);
     return user.uid;
   }
