@@ -1,0 +1,34 @@
+import { collection, doc, getDocsFromServer, orderBy, query } from 'firebase/firestore';
+
+import { addressSchema } from '@/domain/schemas/address';
+import type { Address } from '@/domain/schemas/address';
+import { parseSnapshot } from '@/domain/snapshot';
+
+import type { FirebaseConnection } from './firebase';
+import { runOnlineWrite } from './online-write';
+
+function getAddressCollection({ firestore }: FirebaseConnection, uid: string) {
+  return collection(firestore, 'users', uid, 'addresses');
+}
+
+export async function listAddresses(
+  connection: FirebaseConnection,
+  uid: string,
+): Promise<Address[]> {
+  const addressQuery = query(getAddressCollection(connection, uid), orderBy('label'));
+  const snapshot = await getDocsFromServer(addressQuery);
+  return snapshot.docs.map((document) => parseSnapshot(addressSchema, document));
+}
+
+/** Creates or replaces the document with `address.id`. */
+export function saveAddress(connection: FirebaseConnection, uid: string, address: Address) {
+  const reference = doc(getAddressCollection(connection, uid), address.id);
+  return runOnlineWrite(connection, (transaction) =>
+    transaction.set(reference, { ...address, userId: uid }),
+  );
+}
+
+export function deleteAddress(connection: FirebaseConnection, uid: string, addressId: string) {
+  const reference = doc(getAddressCollection(connection, uid), addressId);
+  return runOnlineWrite(connection, (transaction) => transaction.delete(reference));
+}
