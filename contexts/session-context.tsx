@@ -1,12 +1,12 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createContext, useEffect, useRef, useState } from 'react';
+import { createContext, useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 
 import { logBackgroundError } from '@/services/errors';
 import { getDinerQueryKey } from '@/services/query-client';
 import { subscribeToSession } from '@/services/session';
 import type { Session } from '@/services/session';
-import { removeDinerValues } from '@/services/storage';
+import { removeOtherDinerValues } from '@/services/storage';
 
 import { useDependencies } from './dependencies-context';
 import { useRequiredContext } from './required-context';
@@ -19,7 +19,7 @@ export function SessionProvider({ children }: PropsWithChildren) {
   const [session, setSession] = useState<Session>({ status: 'restoring', uid: null });
 
   useEffect(() => subscribeToSession(connection, setSession), [connection]);
-  useSignOutCleanup(session.uid);
+  useSignOutCleanup(session);
 
   return <SessionContext value={session}>{children}</SessionContext>;
 }
@@ -28,17 +28,15 @@ export function useSession(): Session {
   return useRequiredContext(SessionContext, 'SessionProvider');
 }
 
-/** Removes the previous diner's queries and stored values when `uid` changes. */
-function useSignOutCleanup(uid: string | null) {
+function useSignOutCleanup({ status, uid }: Session) {
   const queryClient = useQueryClient();
-  const previousUidRef = useRef(uid);
 
   useEffect(() => {
-    const previousUid = previousUidRef.current;
-    previousUidRef.current = uid;
-    if (previousUid === null || previousUid === uid) return;
-
-    queryClient.removeQueries({ queryKey: getDinerQueryKey(previousUid) });
-    removeDinerValues(previousUid).catch(logBackgroundError);
+    return () => queryClient.removeQueries({ queryKey: getDinerQueryKey(uid) });
   }, [queryClient, uid]);
+
+  // Also runs after restoring, because a session can be revoked while the app is closed.
+  useEffect(() => {
+    if (status !== 'restoring') removeOtherDinerValues(uid).catch(logBackgroundError);
+  }, [status, uid]);
 }

@@ -1,5 +1,6 @@
 import { httpsCallable } from 'firebase/functions';
 
+import type { DeleteAccountResult } from '@/domain/account';
 import type { GeocodeRequest, GeocodeResult } from '@/domain/schemas/geocoding';
 import type {
   MarkArrivedRequest,
@@ -10,6 +11,12 @@ import type {
   ResolveOrderResult,
 } from '@/domain/schemas/order-request';
 import type { AddCardRequest, CardReference } from '@/domain/schemas/payment-method';
+import type {
+  RequestSignInCodeRequest,
+  RequestSignInCodeResult,
+  VerifySignInCodeRequest,
+  VerifySignInCodeResult,
+} from '@/domain/schemas/sign-in';
 
 import type { FirebaseConnection } from './firebase';
 
@@ -17,6 +24,9 @@ interface Callables {
   placeOrder: { request: PlaceOrderRequest; result: PlaceOrderResult };
   resolveOrderRequest: { request: ResolveOrderRequest; result: ResolveOrderResult };
   markArrived: { request: MarkArrivedRequest; result: MarkArrivedResult };
+  requestSignInCode: { request: RequestSignInCodeRequest; result: RequestSignInCodeResult };
+  verifySignInCode: { request: VerifySignInCodeRequest; result: VerifySignInCodeResult };
+  deleteAccount: { request: null; result: DeleteAccountResult };
   addCard: { request: AddCardRequest; result: CardReference };
   removeCard: { request: CardReference; result: unknown };
   setDefaultCard: { request: CardReference; result: unknown };

@@ -31,8 +31,12 @@ export function getDinerStorageKey(uid: string, name: string): string {
   return `diner/${uid}/${name}`;
 }
 
-export async function removeDinerValues(uid: string): Promise<void> {
-  const dinerPrefix = KEY_PREFIX + getDinerStorageKey(uid, '');
+/** Removes the entries of every diner except `currentUid`. */
+export async function removeOtherDinerValues(currentUid: string | null): Promise<void> {
   const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(dinerPrefix)));
+  const otherDinerKeys = keys.filter(
+    (key) =>
+      key.startsWith(`${KEY_PREFIX}diner/`) && !key.startsWith(`${KEY_PREFIX}diner/${currentUid}/`),
+  );
+  await Promise.all(otherDinerKeys.map((key) => AsyncStorage.removeItem(key)));
 }
