@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/tokens';
+
+import { Button } from './button';
+import type { IconSource } from './icon';
+import { IconCircle } from './icon-circle';
+import { SheetFrame } from './sheet-frame';
+import { Text } from './text';
+
+interface ConfirmSheetProps {
+  isOpen: boolean;
+  title: string;
+  message: string;
+  icon?: IconSource;
+  /** Details between the message and the buttons. */
+  children?: ReactNode;
+  confirmLabel: string;
+  /** A formatted price on the confirm button. */
+  confirmAmount?: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+  /** Shows a spinner in the confirm button and blocks closing. */
+  isBusy?: boolean;
+  /** Does not close the sheet. */
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function ConfirmSheet({
+  isOpen,
+  title,
+  message,
+  icon,
+  children,
+  confirmLabel,
+  confirmAmount,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isBusy = false,
+  onConfirm,
+  onClose,
+}: ConfirmSheetProps) {
+  if (!isOpen) return null;
+
+  function requestClose() {
+    if (!isBusy) onClose();
+  }
+
+  return (
+    <SheetFrame
+      title={title}
+      isSwipeEnabled={!isBusy}
+      onRequestClose={requestClose}
+      contentStyle={styles.content}
+      footer={
+        <View style={styles.buttons}>
+          <Button
+            label={confirmLabel}
+            amount={confirmAmount}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isBusy}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="secondary" isDisabled={isBusy} onPress={onClose} />
+        </View>
+      }
+    >
+      {icon && <IconCircle icon={icon} tone={isDestructive ? 'error' : 'primary'} />}
+      <View style={styles.labels}>
+        <Text role="heading" variant="title">
+          {title}
+        </Text>
+        <Text color="textSecondary">{message}</Text>
+      </View>
+      {children}
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 28 },
+  labels: { gap: SPACING.xs },
+  buttons: { gap: SPACING.md },
+});

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import type { IllustrationName } from '@/constants/illustrations';
+import { RADII, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { Block } from './block';
+import { Button } from './button';
+import { Illustration } from './illustration';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void; isLoading?: boolean };
+  /** A secondary action under the button. */
+  children?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A block that grows to fill its parent, usually a `ScreenScrollView`. */
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  children,
+  style,
+}: EmptyStateProps) {
+  const styles = useStyles();
+
+  return (
+    <Block style={[styles.block, style]}>
+      <View style={styles.circle}>
+        <Illustration name={illustration} size={88} />
+      </View>
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+      <Text color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </Block>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  block: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.xl,
+  },
+  circle: { padding: 28, borderRadius: RADII.pill, backgroundColor: colors.primaryTint },
+  message: { maxWidth: 320 },
+  action: { minWidth: 130, marginTop: SPACING.sm },
+}));

@@ -1,0 +1,103 @@
+import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { AccessibilityProps } from 'react-native';
+
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import type { Tone } from '@/constants/tokens';
+
+import { Icon } from './icon';
+import type { IconSource } from './icon';
+import { IconCircle } from './icon-circle';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconSource;
+  iconTone?: Tone;
+  /** A photo or an avatar in place of `icon`. */
+  leading?: ReactNode;
+  /** With `onPress`, it defaults to a chevron (`null` removes it) and must not hold a control. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  iconTone,
+  leading,
+  trailing,
+  onPress,
+  isDisabled = false,
+  ...accessibilityProps
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
+      <View style={styles.body}>
+        <View style={styles.labels}>
+          <Text variant="bodyStrong" color={isDisabled ? 'textSecondary' : 'text'}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="small" color="textSecondary">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {trailing}
+      </View>
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View {...accessibilityProps} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
+
+  return (
+    <Touchable
+      aria-label={subtitle ? `${title}, ${subtitle}` : title}
+      {...accessibilityProps}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={[styles.row, styles.pressableRow]}
+    >
+      {content}
+      {trailing === undefined && <Icon icon={chevronRightIcon} color="textSecondary" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.button,
+    paddingVertical: 6,
+  },
+  pressableRow: {
+    marginHorizontal: -SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.control,
+  },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  // `trailing` wraps under the labels when it would leave them less than `flexBasis`.
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+});

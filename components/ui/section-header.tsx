@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/tokens';
+
+import { Text } from './text';
+
+/** How far a touch target extends above and below one line of the title. */
+const TARGET_OVERFLOW = (SIZES.touchTarget - TYPOGRAPHY.heading.lineHeight) / 2;
+
+interface SectionHeaderProps {
+  title: string;
+  subtitle?: string;
+  variant?: 'heading' | 'title';
+  /** A `TextButton`, a `Tag` or a count at the right edge. */
+  trailing?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The title of a block, followed by `SPACING.sm` of space. */
+export function SectionHeader({
+  title,
+  subtitle,
+  variant = 'heading',
+  trailing,
+  style,
+}: SectionHeaderProps) {
+  return (
+    <View style={[styles.header, style]}>
+      <View style={styles.labels}>
+        <Text role="heading" variant={variant}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginTop: -TARGET_OVERFLOW,
+    marginBottom: SPACING.sm - TARGET_OVERFLOW,
+  },
+  labels: { flex: 1, paddingVertical: TARGET_OVERFLOW },
+});

@@ -1,0 +1,8 @@
+import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+
+import { Block } from './block';
+
+/** Replaces the library's background, which a screen reader announces as a slider. */
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  return <Block style={style} />;
+}

@@ -1,0 +1,107 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
+import { useState } from 'react';
+import type { ReactNode, Ref } from 'react';
+import { View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SPACING } from '@/constants/tokens';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useLayoutHeight } from '@/hooks/use-layout-height';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { BottomBar } from './bottom-bar';
+import { SheetModal } from './sheet-modal';
+
+/** The height that a sheet starts to open to, until its content is measured. */
+const INITIAL_CONTENT_HEIGHT = 200;
+
+export interface SheetContentProps {
+  /** Also the dialog's accessibility label. */
+  title: string;
+  children?: ReactNode;
+  /** Pinned under the scrolling content, in a `BottomBar`. */
+  footer?: ReactNode;
+  /** Why the footer's action is disabled. */
+  footerReason?: string;
+  /** Overrides the content's default horizontal padding and gap. */
+  contentStyle?: StyleProp<ViewStyle>;
+  scrollRef?: Ref<BottomSheetScrollViewMethods>;
+}
+
+interface SheetFrameProps extends SheetContentProps {
+  header?: ReactNode;
+  /** Absolutely positioned over the content. */
+  overlay?: ReactNode;
+  isSwipeEnabled: boolean;
+  onRequestClose: () => void;
+}
+
+/** Lays out a pinned header, scrolling content and a pinned footer, and sizes the sheet to them. */
+export function SheetFrame({
+  title,
+  header,
+  overlay,
+  children,
+  footer,
+  footerReason,
+  contentStyle,
+  scrollRef,
+  ...modalProps
+}: SheetFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const topInset = Math.max(insets.top + SPACING.sm, SPACING.xl);
+  const [headerHeight, handleHeaderLayout] = useLayoutHeight();
+  const [footerHeight, handleFooterLayout] = useLayoutHeight();
+  const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
+  const height = Math.ceil(headerHeight + contentHeight + footerHeight);
+  const isOverflowing = height > useSafeAreaFrame().height - topInset;
+  const paddingBottom = footer ? SPACING.xs : insets.bottom + SPACING.lg;
+
+  useAnnouncement(title);
+
+  return (
+    <SheetModal {...modalProps} height={height} topInset={topInset}>
+      <View role="dialog" aria-label={title} style={styles.dialog}>
+        <View onLayout={handleHeaderLayout}>{header}</View>
+        <BottomSheetScrollView
+          ref={scrollRef}
+          keyboardShouldPersistTaps="handled"
+          onContentSizeChange={(_width: number, nextHeight: number) => setContentHeight(nextHeight)}
+        >
+          <View style={[styles.content, { paddingBottom }, contentStyle]}>{children}</View>
+        </BottomSheetScrollView>
+        <View onLayout={handleFooterLayout}>
+          {Boolean(footer) && (
+            <BottomBar reason={footerReason} hasShadow={isOverflowing}>
+              {footer}
+            </BottomBar>
+          )}
+        </View>
+        {overlay}
+        <View style={styles.handle} />
+      </View>
+    </SheetModal>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  dialog: {
+    flex: 1,
+    overflow: 'hidden',
+    borderTopLeftRadius: RADII.block,
+    borderTopRightRadius: RADII.block,
+  },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  handle: {
+    position: 'absolute',
+    top: SPACING.sm,
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.handle,
+  },
+}));

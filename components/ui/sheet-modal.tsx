@@ -1,0 +1,101 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { DURATIONS_MS } from '@/constants/tokens';
+import { useAndroidBack } from '@/hooks/use-android-back';
+
+import { SheetBackdrop } from './sheet-backdrop';
+import { SheetBackground } from './sheet-background';
+import { IsInsideSheetContext } from './text-input';
+
+const ANIMATION_CONFIG = { duration: DURATIONS_MS.slow };
+
+interface SheetModalProps {
+  children: ReactNode;
+  /** The sheet is shorter when the screen has less room under `topInset`. */
+  height: number;
+  topInset: number;
+  isSwipeEnabled: boolean;
+  /** Called for a backdrop press, Android's back action and a completed swipe. */
+  onRequestClose: () => void;
+}
+
+/** Slides in when it mounts. When it unmounts, the portal slides its last content out. */
+export function SheetModal({
+  children,
+  height,
+  topInset,
+  isSwipeEnabled,
+  onRequestClose,
+}: SheetModalProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  // Null after unmounting, so that a sheet that is sliding out cannot close its successor.
+  const closeHandlerRef = useRef<(() => void) | null>(null);
+
+  useEffect(() => {
+    closeHandlerRef.current = onRequestClose;
+    return () => {
+      closeHandlerRef.current = null;
+    };
+  }, [onRequestClose]);
+
+  useEffect(() => {
+    const modal = modalRef.current;
+    Keyboard.dismiss();
+    modal?.present();
+    return () => {
+      Keyboard.dismiss();
+      modal?.dismiss();
+    };
+  }, []);
+
+  useAndroidBack(onRequestClose);
+
+  // A new function would be a new component type, which remounts the backdrop.
+  const renderBackdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <SheetBackdrop {...props} onPress={() => closeHandlerRef.current?.()} />
+    ),
+    [],
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      snapPoints={[height]}
+      topInset={topInset}
+      enableDynamicSizing={false}
+      enablePanDownToClose={isSwipeEnabled}
+      enableBlurKeyboardOnGesture
+      keyboardBlurBehavior="restore"
+      animationConfigs={ANIMATION_CONFIG}
+      containerComponent={ModalContainer}
+      backdropComponent={renderBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={null}
+      onDismiss={() => closeHandlerRef.current?.()}
+    >
+      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+/** Keeps VoiceOver's focus inside the top sheet. */
+function ModalContainer({ children }: PropsWithChildren) {
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
+});

@@ -1,0 +1,118 @@
+import minusIcon from '@iconify-icons/mdi/minus';
+import plusIcon from '@iconify-icons/mdi/plus';
+import trashIcon from '@iconify-icons/mdi/trash-can-outline';
+import { AccessibilityInfo, View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/tokens';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { playHaptic } from '@/services/haptics';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const MIN_VALUE = 1;
+
+interface StepperProps {
+  value: number;
+  max: number;
+  onChange: (value: number) => void;
+  /** Completes the labels: "Increase quantity of Pad Thai", "Remove Pad Thai". */
+  itemName: string;
+  /** Replaces the minus button at a value of 1. */
+  onRemove?: () => void;
+  size?: 'small' | 'large';
+  isDisabled?: boolean;
+}
+
+export function Stepper({
+  value,
+  max,
+  onChange,
+  itemName,
+  onRemove,
+  size = 'small',
+  isDisabled = false,
+}: StepperProps) {
+  const styles = useStyles();
+  const scale = useSharedValue(1);
+  const valueStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const iconSize = size === 'large' ? 22 : 18;
+  const isRemovable = onRemove !== undefined && value <= MIN_VALUE;
+  const canDecrease = !isDisabled && (isRemovable || value > MIN_VALUE);
+  const canIncrease = !isDisabled && value < max;
+
+  function changeValue(nextValue: number) {
+    playHaptic('selection');
+    AccessibilityInfo.announceForAccessibility(`Quantity ${nextValue}`);
+    const timing = { duration: DURATIONS_MS.medium / 2 };
+    scale.set(withSequence(withTiming(1.25, timing), withTiming(1, timing)));
+    onChange(nextValue);
+  }
+
+  return (
+    <View style={[styles.stepper, size === 'large' && styles.largeStepper]}>
+      {size === 'small' && <View style={styles.smallBackground} />}
+      <Touchable
+        aria-label={isRemovable ? `Remove ${itemName}` : `Decrease quantity of ${itemName}`}
+        isDisabled={!canDecrease}
+        onPress={isRemovable ? onRemove : () => changeValue(value - 1)}
+        style={styles.button}
+      >
+        <Icon
+          icon={isRemovable ? trashIcon : minusIcon}
+          size={iconSize}
+          color={canDecrease ? 'text' : 'outline'}
+        />
+      </Touchable>
+      <Animated.View style={[styles.value, size === 'small' && styles.smallValue, valueStyle]}>
+        <Text variant="bodyStrong" align="center" isTabular>
+          {value}
+        </Text>
+      </Animated.View>
+      <Touchable
+        aria-label={`Increase quantity of ${itemName}`}
+        isDisabled={!canIncrease}
+        onPress={() => changeValue(value + 1)}
+        style={styles.button}
+      >
+        <Icon icon={plusIcon} size={iconSize} color={canIncrease ? 'text' : 'outline'} />
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  stepper: { flexDirection: 'row', alignItems: 'center' },
+  largeStepper: {
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.control,
+    backgroundColor: colors.fill,
+  },
+  // The pill is drawn shorter than the buttons, which keep their full touch target.
+  smallBackground: {
+    position: 'absolute',
+    top: SPACING.xs,
+    bottom: SPACING.xs,
+    left: 0,
+    right: 0,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.fill,
+  },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    borderRadius: RADII.pill,
+  },
+  value: { minWidth: 20, pointerEvents: 'none' },
+  smallValue: { marginHorizontal: -6 },
+}));

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { HeaderBlock } from './header-block';
+import { Text } from './text';
+
+interface TabHeaderProps {
+  title: string;
+  subtitle?: string;
+  children?: ReactNode;
+}
+
+export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
+  return (
+    <HeaderBlock>
+      <View>
+        <Text role="heading" variant="display">
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="small" color="textSecondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </HeaderBlock>
+  );
+}

@@ -1,0 +1,59 @@
+import alertIcon from '@iconify-icons/mdi/alert-circle';
+import checkIcon from '@iconify-icons/mdi/check-circle';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+
+import { DURATIONS_MS, RADII, SHADOWS, SPACING } from '@/constants/tokens';
+import type { ToastOptions } from '@/contexts/toast-context';
+import { createThemedStyles } from '@/hooks/use-theme';
+
+import { Icon } from './icon';
+import { Text } from './text';
+import { TextButton } from './text-button';
+
+const TONE_ICONS = { success: checkIcon, error: alertIcon };
+
+interface ToastProps extends ToastOptions {
+  onDismiss: () => void;
+}
+
+export function Toast({ message, tone, action, onDismiss }: ToastProps) {
+  const styles = useStyles();
+
+  return (
+    <Animated.View
+      entering={FadeInDown.duration(DURATIONS_MS.medium)}
+      style={[styles.toast, !action && styles.passive]}
+    >
+      {tone && (
+        <Icon icon={TONE_ICONS[tone]} color={tone === 'error' ? 'inversePrimary' : 'inverseText'} />
+      )}
+      <Text role="alert" variant="smallStrong" color="inverseText" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="inversePrimary"
+          onPress={() => {
+            onDismiss();
+            action.onPress();
+          }}
+        />
+      )}
+    </Animated.View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADII.control,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: SHADOWS.floating,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: SPACING.lg },
+}));

@@ -1,0 +1,11 @@
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
+
+import { FONT_FAMILIES } from './tokens';
+
+export const FONT_ASSETS = {
+  [FONT_FAMILIES.medium]: Manrope_500Medium,
+  [FONT_FAMILIES.bold]: Manrope_700Bold,
+  [FONT_FAMILIES.extraBold]: Manrope_800ExtraBold,
+};
