@@ -1,0 +1,12 @@
+/** Calls `processItem` for each of `items`, in order, with at most `concurrency` calls pending. */
+export async function processConcurrently<Item>(
+  items: readonly Item[],
+  concurrency: number,
+  processItem: (item: Item) => Promise<unknown>,
+): Promise<void> {
+  const sharedIterator = items.values();
+  const workers = Array.from({ length: concurrency }, async () => {
+    for (const item of sharedIterator) await processItem(item);
+  });
+  await Promise.all(workers);
+}
