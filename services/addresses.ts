@@ -1,4 +1,4 @@
-import { collection, doc, getDocsFromServer, orderBy, query } from 'firebase/firestore';
+import { collection, doc, getDocsFromServer } from 'firebase/firestore';
 
 import { addressSchema } from '@/domain/schemas/address';
 import type { Address } from '@/domain/schemas/address';
@@ -15,8 +15,7 @@ export async function listAddresses(
   connection: FirebaseConnection,
   uid: string,
 ): Promise<Address[]> {
-  const addressQuery = query(getAddressCollection(connection, uid), orderBy('label'));
-  const snapshot = await getDocsFromServer(addressQuery);
+  const snapshot = await getDocsFromServer(getAddressCollection(connection, uid));
   return snapshot.docs.map((document) => parseSnapshot(addressSchema, document));
 }
 
