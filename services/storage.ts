@@ -26,6 +26,13 @@ export function removeStoredValue(key: string): Promise<void> {
   return AsyncStorage.removeItem(KEY_PREFIX + key);
 }
 
+export async function listStoredKeys(prefix: string): Promise<string[]> {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys
+    .filter((key) => key.startsWith(KEY_PREFIX + prefix))
+    .map((key) => key.slice(KEY_PREFIX.length));
+}
+
 /** Returns a key whose entry is removed when the diner `uid` signs out. */
 export function getDinerStorageKey(uid: string, name: string): string {
   return `diner/${uid}/${name}`;
@@ -33,10 +40,7 @@ export function getDinerStorageKey(uid: string, name: string): string {
 
 /** Removes the entries of every diner except `currentUid`. */
 export async function removeOtherDinerValues(currentUid: string | null): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  const otherDinerKeys = keys.filter(
-    (key) =>
-      key.startsWith(`${KEY_PREFIX}diner/`) && !key.startsWith(`${KEY_PREFIX}diner/${currentUid}/`),
-  );
-  await Promise.all(otherDinerKeys.map((key) => AsyncStorage.removeItem(key)));
+  const keys = await listStoredKeys('diner/');
+  const otherDinerKeys = keys.filter((key) => !key.startsWith(`diner/${currentUid}/`));
+  await Promise.all(otherDinerKeys.map(removeStoredValue));
 }

@@ -1,3 +1,5 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import type { CardTokenizer } from '@/services/card-tokenizer';
 import type { AppConfig } from '@/services/config';
 import type { FirebaseConnection } from '@/services/firebase';
@@ -8,6 +10,7 @@ import type { GooglePay } from './google-pay';
 export interface AppDependencies {
   config: AppConfig;
   connection: FirebaseConnection;
+  queryClient: QueryClient;
   getNow(): Date;
   cardTokenizer: CardTokenizer;
   googlePay: GooglePay;
