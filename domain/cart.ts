@@ -72,7 +72,7 @@ export function replaceCartLine(
     : addCartLine(removeCartLine(lines, line), newLine, lineIndex);
 }
 
-function findLineIndex(lines: CartLine[], line: CartLine): number {
+export function findLineIndex(lines: CartLine[], line: CartLine): number {
   const lineKey = getLineKey(line);
   return lines.findIndex((candidate) => getLineKey(candidate) === lineKey);
 }

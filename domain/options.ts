@@ -26,12 +26,13 @@ export function filterAvailableOptionIds(item: MenuItem, optionIds: string[]): s
     .map((option) => option.id);
 }
 
-/** Returns the first group whose pick count is outside `minPick` to `maxPick`. */
+export function isGroupValid(group: OptionGroup, optionIds: string[]): boolean {
+  const pickCount = listGroupPicks(group, optionIds).length;
+  return group.minPick <= pickCount && pickCount <= group.maxPick;
+}
+
 export function findInvalidGroup(item: MenuItem, optionIds: string[]): OptionGroup | undefined {
-  return item.optionGroups.find((group) => {
-    const pickCount = listGroupPicks(group, optionIds).length;
-    return pickCount < group.minPick || pickCount > group.maxPick;
-  });
+  return item.optionGroups.find((group) => !isGroupValid(group, optionIds));
 }
 
 export function isSelectionValid(item: MenuItem, optionIds: string[]): boolean {

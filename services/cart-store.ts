@@ -1,6 +1,12 @@
 import { z } from 'zod';
 
-import { addCartLine, getLineKey, removeCartLine, replaceCartLine } from '@/domain/cart';
+import {
+  addCartLine,
+  findLineIndex,
+  getLineKey,
+  removeCartLine,
+  replaceCartLine,
+} from '@/domain/cart';
 import type { CartLimit } from '@/domain/cart';
 import {
   fulfillmentModeSchema,
@@ -59,6 +65,14 @@ function createCartStore(initialState: CartState) {
     };
   }
 
+  /** Does nothing once the cart holds another restaurant's lines. */
+  function restoreLine(previousCart: Cart, lineIndex: number) {
+    const line = previousCart.lines[lineIndex];
+    const targetCart = cart ?? { ...previousCart, lines: [] };
+    if (!line || targetCart.restaurant.id !== previousCart.restaurant.id) return;
+    setCart({ ...targetCart, lines: addCartLine(targetCart.lines, line, lineIndex).lines });
+  }
+
   const actions = {
     /** Discards a cart from another restaurant, so the caller asks the diner first. */
     addLine(restaurant: Restaurant, line: NamedCartLine): CartLimit | undefined {
@@ -75,16 +89,13 @@ function createCartStore(initialState: CartState) {
       return exceededLimit;
     },
 
-    removeLine(line: NamedCartLine) {
+    /** Returns a function that undoes the removal. */
+    removeLine(line: NamedCartLine): () => void {
+      const previousCart = cart;
       if (cart) setCart({ ...cart, lines: removeCartLine(cart.lines, line) });
-    },
-
-    /** Undoes the removal of `previousCart.lines[lineIndex]`, unless the restaurant has changed. */
-    restoreLine(previousCart: Cart, lineIndex: number) {
-      const line = previousCart.lines[lineIndex];
-      const targetCart = cart ?? { ...previousCart, lines: [] };
-      if (!line || targetCart.restaurant.id !== previousCart.restaurant.id) return;
-      setCart({ ...targetCart, lines: addCartLine(targetCart.lines, line, lineIndex).lines });
+      return () => {
+        if (previousCart) restoreLine(previousCart, findLineIndex(previousCart.lines, line));
+      };
     },
 
     /** Keeps the names and prices of `pastLines`, so that the menu check reports each change. */

@@ -1,0 +1,164 @@
+import trashIcon from '@iconify-icons/mdi/trash-can-outline';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { Divider } from '@/components/ui/divider';
+import { Photo } from '@/components/ui/photo';
+import { Sheet } from '@/components/ui/sheet';
+import { Stepper } from '@/components/ui/stepper';
+import { Text } from '@/components/ui/text';
+import { TextButton } from '@/components/ui/text-button';
+import { TextField } from '@/components/ui/text-field';
+import { SPACING } from '@/constants/tokens';
+import { createCartLine } from '@/domain/cart';
+import type { LineSelection } from '@/domain/cart';
+import { MAX_LINE_QUANTITY, MAX_NOTE_LENGTH } from '@/domain/limits';
+import { findInvalidGroup } from '@/domain/options';
+import { formatPhone } from '@/domain/phone';
+import type { NamedCartLine } from '@/domain/schemas/cart';
+import type { MenuItem } from '@/domain/schemas/menu';
+import { calculateLineCents } from '@/domain/totals';
+import { useOptionSelection } from '@/hooks/use-option-selection';
+import { usePhoto } from '@/hooks/use-photo';
+import { formatMoney } from '@/utils/format-number';
+import { formatGroupError } from '@/utils/format-option-rule';
+
+import { OptionGroupSection } from './option-group-section';
+
+const EMPTY_SELECTION: LineSelection = { optionIds: [], qty: 1, note: '' };
+
+interface ItemSheetProps {
+  item: MenuItem;
+  restaurantPhone: string;
+  initialSelection?: LineSelection;
+  submitLabel: string;
+  /** Disables submitting, whatever the selection. */
+  disabledReason?: string;
+  /** Does not close the sheet. */
+  onSubmit: (line: NamedCartLine) => void;
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+export function ItemSheet({
+  item,
+  restaurantPhone,
+  initialSelection = EMPTY_SELECTION,
+  submitLabel,
+  disabledReason,
+  onSubmit,
+  onRemove,
+  onClose,
+}: ItemSheetProps) {
+  const [{ optionIds, exceededGroup }, toggleOption] = useOptionSelection(
+    item,
+    initialSelection.optionIds,
+  );
+  const [qty, setQty] = useState(initialSelection.qty);
+  const [note, setNote] = useState(initialSelection.note);
+  const photo = usePhoto(item.photoUrl);
+
+  const line = createCartLine(item, { optionIds, qty, note });
+  const invalidGroup = findInvalidGroup(item, optionIds);
+  const errorGroup = exceededGroup ?? invalidGroup;
+
+  const footer = (
+    <View style={styles.footer}>
+      <Stepper
+        size="large"
+        value={qty}
+        max={MAX_LINE_QUANTITY}
+        itemName={item.name}
+        onChange={setQty}
+      />
+      <Button
+        label={submitLabel}
+        amount={formatMoney(calculateLineCents(line))}
+        isDisabled={disabledReason !== undefined || invalidGroup !== undefined}
+        onPress={() => onSubmit(line)}
+        style={styles.submitButton}
+      />
+    </View>
+  );
+
+  return (
+    <Sheet
+      isOpen
+      title={item.name}
+      subtitle={formatMoney(item.priceCents)}
+      hasCustomHeader={photo !== undefined}
+      hasUnsavedInput={line.note !== initialSelection.note}
+      footer={footer}
+      footerReason={disabledReason ?? (errorGroup && formatGroupError(errorGroup, optionIds))}
+      contentStyle={styles.content}
+      onClose={onClose}
+    >
+      {photo && (
+        <>
+          <Photo {...photo} style={styles.photo} />
+          <View style={styles.titleRow}>
+            <Text role="heading" variant="title" style={styles.title}>
+              {item.name}
+            </Text>
+            <Text variant="heading" isTabular>
+              {formatMoney(item.priceCents)}
+            </Text>
+          </View>
+        </>
+      )}
+      {item.description !== '' && (
+        <Text variant="small" color="textSecondary">
+          {item.description}
+        </Text>
+      )}
+      {item.optionGroups.map((group) => (
+        <OptionGroupSection
+          key={group.id}
+          group={group}
+          optionIds={optionIds}
+          onToggle={toggleOption}
+        />
+      ))}
+      <Divider />
+      <TextField
+        label="Special instructions"
+        placeholder="Sauce on the side, extra napkins…"
+        hint={`Have an allergy? Call the restaurant at ${formatPhone(restaurantPhone)} before you order.`}
+        value={note}
+        onChangeText={setNote}
+        maxLength={MAX_NOTE_LENGTH}
+        hasCounter
+        multiline
+        enterKeyHint="done"
+        submitBehavior="blurAndSubmit"
+      />
+      {onRemove && (
+        <TextButton
+          label="Remove from cart"
+          icon={trashIcon}
+          color="errorText"
+          onPress={onRemove}
+          style={styles.removeButton}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: 0, paddingBottom: SPACING.md },
+  photo: { height: 184, marginHorizontal: -SPACING.lg },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.xs,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
+  removeButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md },
+  submitButton: { flexGrow: 1, flexShrink: 1 },
+});
