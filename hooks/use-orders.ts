@@ -1,0 +1,129 @@
+import { skipToken, useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+
+import { useDependencies } from '@/contexts/dependencies-context';
+import { useSession } from '@/contexts/session-context';
+import type { Order } from '@/domain/schemas/order';
+import { callFunction } from '@/services/call-function';
+import { logBackgroundError } from '@/services/errors';
+import {
+  fetchActiveOrders,
+  fetchOrder,
+  fetchOrderPage,
+  readSavedActiveOrders,
+  saveActiveOrders,
+  subscribeToActiveOrders,
+  subscribeToOrder,
+} from '@/services/orders';
+import type { OrderPage } from '@/services/orders';
+import { getDinerQueryKey } from '@/services/query-client';
+
+import { useSavedQuery } from './use-saved-query';
+
+const getOrderKey = (uid: string | null, orderId = '') => getDinerQueryKey(uid, 'order', orderId);
+const getActiveOrdersKey = (uid: string | null) => getDinerQueryKey(uid, 'active-orders');
+const getHistoryKey = (uid: string | null) => getDinerQueryKey(uid, 'order-history');
+
+/** Returns the orders with an active status, newest first. `useActiveOrdersSync` keeps it live. */
+export function useActiveOrders() {
+  const { connection } = useDependencies();
+  const { uid } = useSession();
+
+  return useSavedQuery<Order[], ReturnType<typeof getActiveOrdersKey>>(
+    {
+      queryKey: getActiveOrdersKey(uid),
+      queryFn: uid ? () => fetchActiveOrders(connection, uid) : skipToken,
+    },
+    async () => (uid ? readSavedActiveOrders(uid) : undefined),
+  );
+}
+
+/** Listens to the active orders, and refetches the history when an order starts or ends. */
+export function useActiveOrdersSync(): void {
+  const { connection } = useDependencies();
+  const { uid } = useSession();
+  const queryClient = useQueryClient();
+
+  useEffect(() => {
+    if (!uid) return;
+    let previousIds: string | undefined;
+
+    return subscribeToActiveOrders(connection, uid, {
+      onData(orders) {
+        queryClient.setQueryData(getActiveOrdersKey(uid), orders);
+        orders.forEach((order) => queryClient.setQueryData(getOrderKey(uid, order.id), order));
+        saveActiveOrders(uid, orders).catch(logBackgroundError);
+
+        const ids = orders.map((order) => order.id).join();
+        if (previousIds !== undefined && ids !== previousIds) {
+          void queryClient.invalidateQueries({ queryKey: getHistoryKey(uid) });
+        }
+        previousIds = ids;
+      },
+    });
+  }, [connection, queryClient, uid]);
+}
+
+/** Returns the loaded pages of all orders, active ones included, as one list, newest first. */
+export function useOrderHistory() {
+  const { connection } = useDependencies();
+  const { uid } = useSession();
+  const queryClient = useQueryClient();
+
+  async function loadPage(dinerUid: string, cursor: OrderPage['nextCursor']) {
+    const page = await fetchOrderPage(connection, dinerUid, cursor);
+    page.orders.forEach((order) => queryClient.setQueryData(getOrderKey(uid, order.id), order));
+    return page;
+  }
+
+  return useInfiniteQuery({
+    queryKey: getHistoryKey(uid),
+    queryFn: uid ? ({ pageParam }) => loadPage(uid, pageParam) : skipToken,
+    initialPageParam: undefined as OrderPage['nextCursor'],
+    getNextPageParam: (page: OrderPage) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.orders),
+  });
+}
+
+/** `data` is null when the diner has no order with this id. */
+export function useOrder(orderId: string | undefined) {
+  const { connection } = useDependencies();
+  const { uid } = useSession();
+
+  return useSavedQuery<Order | null, ReturnType<typeof getOrderKey>>(
+    {
+      queryKey: getOrderKey(uid, orderId),
+      queryFn: uid && orderId ? () => fetchOrder(connection, orderId) : skipToken,
+    },
+    async () => {
+      const savedOrders = uid ? await readSavedActiveOrders(uid) : undefined;
+      return savedOrders?.find((order) => order.id === orderId);
+    },
+  );
+}
+
+/** Keeps `useOrder(order.id)` live. While `isInterrupted`, its data is the last known state. */
+export function useOrderSync({ id, userId }: Order): { isInterrupted: boolean } {
+  const { connection } = useDependencies();
+  const queryClient = useQueryClient();
+  const [isInterrupted, setIsInterrupted] = useState(false);
+
+  useEffect(
+    () =>
+      subscribeToOrder(connection, id, {
+        onData(order) {
+          queryClient.setQueryData(getOrderKey(userId, id), order);
+          setIsInterrupted(false);
+        },
+        onInterrupt: () => setIsInterrupted(true),
+      }),
+    [connection, id, queryClient, userId],
+  );
+
+  return { isInterrupted };
+}
+
+export function useMarkArrived(orderId: string) {
+  const { connection } = useDependencies();
+  return useMutation({ mutationFn: () => callFunction(connection, 'markArrived', { orderId }) });
+}

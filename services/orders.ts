@@ -1,0 +1,130 @@
+import {
+  collection,
+  doc,
+  getDocFromServer,
+  getDocsFromServer,
+  limit,
+  onSnapshot,
+  orderBy,
+  query,
+  startAfter,
+  where,
+} from 'firebase/firestore';
+import type { DocumentSnapshot, QuerySnapshot } from 'firebase/firestore';
+import { z } from 'zod';
+
+import { ACTIVE_ORDER_STATUSES } from '@/domain/order-status';
+import { orderSchema } from '@/domain/schemas/order';
+import type { Order } from '@/domain/schemas/order';
+import { idSchema } from '@/domain/schemas/common';
+import { parseSnapshot } from '@/domain/snapshot';
+
+import { getErrorCode } from './errors';
+import type { FirebaseConnection } from './firebase';
+import { listenWithRetry } from './listener';
+import type { Listener } from './listener';
+import { getDinerStorageKey, readStoredValue, writeStoredValue } from './storage';
+
+export const ORDER_PAGE_SIZE = 10;
+const MAX_ACTIVE_ORDER_COUNT = 20;
+
+export interface OrderPage {
+  orders: Order[];
+  /** Undefined on the last page. */
+  nextCursor: DocumentSnapshot | undefined;
+}
+
+function parseOrder(snapshot: DocumentSnapshot): Order | null {
+  return snapshot.exists() ? parseSnapshot(orderSchema, snapshot) : null;
+}
+
+function parseOrders(snapshot: QuerySnapshot): Order[] {
+  return snapshot.docs.map((document) => parseSnapshot(orderSchema, document));
+}
+
+function buildOrdersQuery({ firestore }: FirebaseConnection, uid: string) {
+  return query(
+    collection(firestore, 'orders'),
+    where('userId', '==', uid),
+    orderBy('createdAt', 'desc'),
+  );
+}
+
+function buildActiveOrdersQuery(connection: FirebaseConnection, uid: string) {
+  return query(
+    buildOrdersQuery(connection, uid),
+    where('status', 'in', ACTIVE_ORDER_STATUSES),
+    limit(MAX_ACTIVE_ORDER_COUNT),
+  );
+}
+
+/** Returns null for an order that is missing or belongs to another diner; the rules deny both. */
+export async function fetchOrder(
+  { firestore }: FirebaseConnection,
+  orderId: string,
+): Promise<Order | null> {
+  if (!idSchema.safeParse(orderId).success) return null;
+  try {
+    return parseOrder(await getDocFromServer(doc(firestore, 'orders', orderId)));
+  } catch (error) {
+    if (getErrorCode(error) === 'permission-denied') return null;
+    throw error;
+  }
+}
+
+export function subscribeToOrder(
+  { firestore }: FirebaseConnection,
+  orderId: string,
+  listener: Listener<Order | null>,
+): () => void {
+  const reference = doc(firestore, 'orders', orderId);
+  return listenWithRetry(
+    (options, observer) => onSnapshot(reference, options, observer),
+    parseOrder,
+    listener,
+  );
+}
+
+/** Reads at most `ORDER_PAGE_SIZE` documents, newest first. */
+export async function fetchOrderPage(
+  connection: FirebaseConnection,
+  uid: string,
+  cursor?: DocumentSnapshot,
+): Promise<OrderPage> {
+  const pageQuery = query(buildOrdersQuery(connection, uid), limit(ORDER_PAGE_SIZE));
+  const snapshot = await getDocsFromServer(
+    cursor ? query(pageQuery, startAfter(cursor)) : pageQuery,
+  );
+  return { orders: parseOrders(snapshot), nextCursor: snapshot.docs[ORDER_PAGE_SIZE - 1] };
+}
+
+export async function fetchActiveOrders(
+  connection: FirebaseConnection,
+  uid: string,
+): Promise<Order[]> {
+  return parseOrders(await getDocsFromServer(buildActiveOrdersQuery(connection, uid)));
+}
+
+export function subscribeToActiveOrders(
+  connection: FirebaseConnection,
+  uid: string,
+  listener: Listener<Order[]>,
+): () => void {
+  const activeOrdersQuery = buildActiveOrdersQuery(connection, uid);
+  return listenWithRetry(
+    (options, observer) => onSnapshot(activeOrdersQuery, options, observer),
+    parseOrders,
+    listener,
+  );
+}
+
+const getActiveOrdersStorageKey = (uid: string) => getDinerStorageKey(uid, 'active-orders');
+
+/** The saved copy shows the order number after a cold start without a network. */
+export function saveActiveOrders(uid: string, orders: Order[]): Promise<void> {
+  return writeStoredValue(getActiveOrdersStorageKey(uid), orders);
+}
+
+export function readSavedActiveOrders(uid: string): Promise<Order[] | undefined> {
+  return readStoredValue(getActiveOrdersStorageKey(uid), z.array(orderSchema));
+}
