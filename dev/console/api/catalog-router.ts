@@ -1,0 +1,52 @@
+import { Router } from 'express';
+import type { Firestore } from 'firebase-admin/firestore';
+import { z } from 'zod';
+
+import { centsSchema, idSchema } from '@/domain/schemas/common';
+import { menuCategorySchema } from '@/domain/schemas/menu';
+import { restaurantSchema } from '@/domain/schemas/restaurant';
+import { parseSnapshot } from '@/domain/snapshot';
+
+const priceChangeSchema = z.object({
+  restaurantId: idSchema,
+  itemId: idSchema,
+  priceCents: centsSchema,
+});
+export type PriceChange = z.infer<typeof priceChangeSchema>;
+
+function getMenuQuery(firestore: Firestore, restaurantId: string) {
+  return firestore.collection(`restaurants/${restaurantId}/menuCategories`).orderBy('sort');
+}
+
+/** Returns false if the restaurant's menu has no item `itemId`. */
+function setItemPrice(firestore: Firestore, { restaurantId, itemId, priceCents }: PriceChange) {
+  return firestore.runTransaction(async (transaction) => {
+    const { docs } = await transaction.get(getMenuQuery(firestore, restaurantId));
+    for (const snapshot of docs) {
+      const { items } = parseSnapshot(menuCategorySchema, snapshot);
+      if (!items.some((item) => item.id === itemId)) continue;
+      transaction.update(snapshot.ref, {
+        items: items.map((item) => (item.id === itemId ? { ...item, priceCents } : item)),
+      });
+      return true;
+    }
+    return false;
+  });
+}
+
+export function createCatalogRouter(firestore: Firestore): Router {
+  return Router()
+    .get('/restaurants', async (_request, response) => {
+      const { docs } = await firestore.collection('restaurants').orderBy('name').get();
+      response.json(docs.map((snapshot) => parseSnapshot(restaurantSchema, snapshot)));
+    })
+    .get('/restaurants/:restaurantId/menu', async ({ params }, response) => {
+      const { docs } = await getMenuQuery(firestore, idSchema.parse(params.restaurantId)).get();
+      response.json(docs.map((snapshot) => parseSnapshot(menuCategorySchema, snapshot)));
+    })
+    .post('/prices', async ({ body }, response) => {
+      const change = priceChangeSchema.parse(body);
+      if (await setItemPrice(firestore, change)) response.json({});
+      else response.status(404).json({ error: `Item ${change.itemId} is not on the menu` });
+    });
+}
