@@ -1,0 +1,84 @@
+import type { FormikProps } from 'formik';
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TextInput } from 'react-native';
+
+import { FormField } from '@/components/ui/form-field';
+import { Tag } from '@/components/ui/tag';
+import { SPACING } from '@/constants/tokens';
+import { getCardFormat } from '@/domain/card';
+import type { CardInput } from '@/domain/card';
+
+import { CVC_MASK, getCardNumberMask, getExpiryMask } from './card-masks';
+
+interface CardFieldsProps {
+  form: FormikProps<CardInput>;
+}
+
+export function CardFields({ form }: CardFieldsProps) {
+  const { brand } = getCardFormat(form.values.cardNumber);
+  const expiryRef = useFocusWhen(!form.errors.cardNumber && form.values.expiry === '');
+  const cvcRef = useFocusWhen(!form.errors.expiry && form.values.cvc === '');
+
+  return (
+    <>
+      <FormField
+        form={form}
+        name="cardNumber"
+        label="Card number"
+        placeholder="1234 5678 9012 3456"
+        mask={getCardNumberMask}
+        trailing={brand !== undefined && <Tag label={brand} tone="primary" style={styles.brand} />}
+        keyboardType="number-pad"
+        autoComplete="cc-number"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => expiryRef.current?.focus()}
+      />
+      <View style={styles.row}>
+        <FormField
+          ref={expiryRef}
+          form={form}
+          name="expiry"
+          label="Expiry date"
+          placeholder="MM/YY"
+          mask={getExpiryMask}
+          keyboardType="number-pad"
+          autoComplete="cc-exp"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => cvcRef.current?.focus()}
+          style={styles.column}
+        />
+        <FormField
+          ref={cvcRef}
+          form={form}
+          name="cvc"
+          label="Security code"
+          placeholder="CVC"
+          mask={CVC_MASK}
+          keyboardType="number-pad"
+          autoComplete="cc-csc"
+          returnKeyType="done"
+          onSubmitEditing={() => form.handleSubmit()}
+          style={styles.column}
+        />
+      </View>
+    </>
+  );
+}
+
+/** Returns a ref whose input takes the focus when `shouldFocus` becomes true. */
+function useFocusWhen(shouldFocus: boolean) {
+  const inputRef = useRef<TextInput>(null);
+  useEffect(() => {
+    if (shouldFocus) inputRef.current?.focus();
+  }, [shouldFocus]);
+  return inputRef;
+}
+
+const styles = StyleSheet.create({
+  brand: { maxWidth: '30%' },
+  row: { flexDirection: 'row', gap: SPACING.md },
+  column: { flex: 1 },
+});
