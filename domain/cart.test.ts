@@ -1,6 +1,6 @@
 import { buildCartLine, buildMenuItem } from '@/test/support/catalog-builders';
 
-import { addCartLine, createCartLine, replaceCartLine } from './cart';
+import { addCartLine, createCartLine, replaceCartLine, subtractCartLines } from './cart';
 import { MAX_CART_LINE_COUNT } from './limits';
 
 const line = buildCartLine(buildMenuItem(), { optionIds: ['tofu', 'mild'], qty: 2 });
@@ -66,4 +66,12 @@ describe('replaceCartLine', () => {
   test('does not restore a removed line', () => {
     expect(replaceCartLine([notedLine], line, { ...line, qty: 3 }).lines).toEqual([notedLine]);
   });
+});
+
+test('subtractCartLines keeps only the units that were not subtracted', () => {
+  const notedLine = { ...line, note: 'No nuts' };
+
+  expect(subtractCartLines([{ ...line, qty: 3 }, notedLine], [line, notedLine])).toEqual([
+    { ...line, qty: 1 },
+  ]);
 });

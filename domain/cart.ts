@@ -72,6 +72,17 @@ export function replaceCartLine(
     : addCartLine(removeCartLine(lines, line), newLine, lineIndex);
 }
 
+/** Reduces each line's quantity by that of the line in `subtractedLines` with the same key. */
+export function subtractCartLines(
+  lines: NamedCartLine[],
+  subtractedLines: CartLine[],
+): NamedCartLine[] {
+  const quantitiesByKey = new Map(subtractedLines.map((line) => [getLineKey(line), line.qty]));
+  return lines
+    .map((line) => ({ ...line, qty: line.qty - (quantitiesByKey.get(getLineKey(line)) ?? 0) }))
+    .filter(({ qty }) => qty > 0);
+}
+
 export function findLineIndex(lines: CartLine[], line: CartLine): number {
   const lineKey = getLineKey(line);
   return lines.findIndex((candidate) => getLineKey(candidate) === lineKey);

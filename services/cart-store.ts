@@ -6,6 +6,7 @@ import {
   getLineKey,
   removeCartLine,
   replaceCartLine,
+  subtractCartLines,
 } from '@/domain/cart';
 import type { CartLimit } from '@/domain/cart';
 import {
@@ -14,7 +15,7 @@ import {
   TIP_PERCENTS,
   tipSchema,
 } from '@/domain/schemas/cart';
-import type { FulfillmentMode, NamedCartLine, Tip } from '@/domain/schemas/cart';
+import type { CartLine, FulfillmentMode, NamedCartLine, Tip } from '@/domain/schemas/cart';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 
@@ -124,8 +125,10 @@ function createCartStore(initialState: CartState) {
       if (cart) setCart({ ...cart, tip });
     },
 
-    clearCart() {
-      setCart(null);
+    /** Keeps whatever the diner added after submitting `orderedLines`. */
+    removeOrderedLines(restaurantId: string, orderedLines: CartLine[]) {
+      if (cart?.restaurant.id !== restaurantId) return;
+      setCart({ ...cart, lines: subtractCartLines(cart.lines, orderedLines) });
     },
   };
 
