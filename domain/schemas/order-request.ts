@@ -12,7 +12,8 @@ export const placeOrderRequestSchema = z.object({
   clientRequestId: idSchema,
   restaurantId: idSchema,
   mode: fulfillmentModeSchema,
-  lines: z.array(cartLineSchema).min(1).max(MAX_CART_LINE_COUNT),
+  // The length is checked first, so that an oversized array's elements are never parsed.
+  lines: z.array(z.unknown()).min(1).max(MAX_CART_LINE_COUNT).pipe(z.array(cartLineSchema)),
   tip: tipSchema,
   expectedTotalCents: centsSchema,
   /** Absent for ASAP. */
