@@ -7,7 +7,7 @@ import { fetchProfile, updateProfile } from '@/services/profile';
 import type { ProfileUpdate } from '@/services/profile';
 import { getDinerQueryKey } from '@/services/query-client';
 
-const getProfileQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'profile');
+export const getProfileQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'profile');
 
 export function useProfile() {
   const { connection } = useDependencies();

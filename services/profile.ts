@@ -1,14 +1,17 @@
 import { signOut } from 'firebase/auth';
-import { deleteField, doc, getDocFromServer, runTransaction } from 'firebase/firestore';
+import { deleteField, doc, getDocFromServer } from 'firebase/firestore';
 
 import { userSchema } from '@/domain/schemas/user';
 import type { User } from '@/domain/schemas/user';
 import { parseSnapshot } from '@/domain/snapshot';
 
 import type { FirebaseConnection } from './firebase';
+import { runOnlineWrite } from './online-write';
 
 /** An absent `phone` removes the stored number. */
 export type ProfileUpdate = Pick<User, 'name' | 'phone'>;
+
+export class MissingProfileError extends Error {}
 
 /** Ends the session and rejects if the profile is missing, as after a deletion on another device. */
 export async function fetchProfile(
@@ -19,16 +22,16 @@ export async function fetchProfile(
   if (snapshot.exists()) return parseSnapshot(userSchema, snapshot);
 
   if (auth.currentUser?.uid === uid) await signOut(auth);
-  throw new Error(`users/${uid} does not exist`);
+  throw new MissingProfileError(`users/${uid} does not exist`);
 }
 
-export async function updateProfile(
-  { firestore }: FirebaseConnection,
+export function updateProfile(
+  connection: FirebaseConnection,
   uid: string,
   { name, phone }: ProfileUpdate,
 ): Promise<void> {
-  // Without a network a transaction rejects, whereas updateDoc stays pending.
-  await runTransaction(firestore, async (transaction) => {
-    transaction.update(doc(firestore, 'users', uid), { name, phone: phone ?? deleteField() });
-  });
+  const reference = doc(connection.firestore, 'users', uid);
+  return runOnlineWrite(connection, (transaction) =>
+    transaction.update(reference, { name, phone: phone ?? deleteField() }),
+  );
 }

@@ -1,0 +1,58 @@
+import briefcaseIcon from '@iconify-icons/mdi/briefcase-outline';
+import homeIcon from '@iconify-icons/mdi/home-outline';
+import markerIcon from '@iconify-icons/mdi/map-marker-outline';
+import { useState } from 'react';
+
+import { Block } from '@/components/ui/block';
+import { ListRow } from '@/components/ui/list-row';
+import { SectionHeader } from '@/components/ui/section-header';
+import { TextButton } from '@/components/ui/text-button';
+import type { Address } from '@/domain/schemas/address';
+import { useAddresses } from '@/hooks/use-addresses';
+
+import { AddressSheet } from './address-sheet';
+import { QueryPlaceholder } from './query-placeholder';
+
+const ICONS_BY_LABEL = new Map([
+  ['home', homeIcon],
+  ['work', briefcaseIcon],
+]);
+
+export function AddressesBlock() {
+  const addressesQuery = useAddresses();
+  const [isAdding, setIsAdding] = useState(false);
+  const [selectedAddress, setSelectedAddress] = useState<Address>();
+  const addresses = addressesQuery.data;
+
+  function closeSheet() {
+    setIsAdding(false);
+    setSelectedAddress(undefined);
+  }
+
+  return (
+    <Block>
+      <SectionHeader
+        title="Addresses"
+        trailing={<TextButton label="Add address" onPress={() => setIsAdding(true)} />}
+      />
+      {!addresses && <QueryPlaceholder query={addressesQuery} subject="your addresses" />}
+      {addresses?.length === 0 && (
+        <ListRow icon={markerIcon} title="No saved addresses" subtitle="Add one for delivery" />
+      )}
+      {addresses?.map((address) => (
+        <ListRow
+          key={address.id}
+          icon={ICONS_BY_LABEL.get(address.label.toLowerCase()) ?? markerIcon}
+          title={address.label}
+          subtitle={[address.line1, address.line2, address.city].filter(Boolean).join(', ')}
+          onPress={() => setSelectedAddress(address)}
+        />
+      ))}
+      <AddressSheet
+        isOpen={isAdding || selectedAddress !== undefined}
+        address={selectedAddress}
+        onClose={closeSheet}
+      />
+    </Block>
+  );
+}
