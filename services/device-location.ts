@@ -1,4 +1,6 @@
+import * as Linking from 'expo-linking';
 import * as Location from 'expo-location';
+import { Platform } from 'react-native';
 
 import type { Coordinates } from '@/domain/schemas/common';
 
@@ -51,4 +53,11 @@ export async function requestDevicePosition(timeoutMs: number): Promise<Position
 export async function readDevicePosition(timeoutMs: number): Promise<Coordinates | null> {
   const { granted } = await Location.getForegroundPermissionsAsync();
   return granted ? findCoordinates(timeoutMs) : null;
+}
+
+/** Opens the settings page that resolves `failure`. iOS links only to the app's own page. */
+export function openLocationSettings(failure: PositionFailure): Promise<void> {
+  return failure === 'services_off' && Platform.OS === 'android'
+    ? Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+    : Linking.openSettings();
 }

@@ -29,7 +29,7 @@ export interface MapViewProps {
   markers: MapMarker[];
   /** The height that a sheet covers. The map keeps its credits above it. */
   bottomInset: number;
-  onMarkerPress(markerId: string): void;
+  onMarkerPress(marker: MapMarker): void;
   /** Called for a press that hits no marker. */
   onBackgroundPress(): void;
   /** Called when a gesture or `showRegion` ends. */

@@ -84,7 +84,7 @@ export function NativeMapView({
           accessibilityState={{ selected: marker.isSelected }}
           coordinate={toLatLng(marker)}
           zIndex={marker.isSelected ? 2 : 1}
-          onPress={() => onMarkerPress(marker.id)}
+          onPress={() => onMarkerPress(marker)}
         >
           <MapPin marker={marker} />
         </StaticMarker>

@@ -107,7 +107,7 @@ export function BrowserMapView({
             key={marker.id}
             role="button"
             aria-label={marker.label}
-            onPress={() => props.onMarkerPress(marker.id)}
+            onPress={() => props.onMarkerPress(marker)}
             style={[
               styles.marker,
               projection.getOffset(marker),

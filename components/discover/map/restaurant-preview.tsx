@@ -1,0 +1,104 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
+import { View } from 'react-native';
+import type { ViewProps } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { RestaurantPhoto } from '@/components/ui/restaurant-photo';
+import { SheetBackground } from '@/components/ui/sheet-background';
+import { Tag } from '@/components/ui/tag';
+import { Text } from '@/components/ui/text';
+import { FULFILLMENT_MODES } from '@/constants/fulfillment-modes';
+import { DURATIONS_MS, RADII, SHADOWS, SPACING } from '@/constants/tokens';
+import type { DiscoverResult } from '@/domain/discover-filters';
+import { listOfferedModes } from '@/domain/fulfillment';
+import { useAndroidBack } from '@/hooks/use-android-back';
+import { useAnnouncement } from '@/hooks/use-announcement';
+import { useNow } from '@/hooks/use-now';
+import { createThemedStyles } from '@/hooks/use-theme';
+import { formatDistance } from '@/utils/format-number';
+import { describeOpenStatus } from '@/utils/format-open-status';
+
+import { OpenStatusText } from '../open-status-text';
+import { RestaurantLink } from '../restaurant-link';
+
+const PHOTO_SIZE = 104;
+const ANIMATION_CONFIG = { duration: DURATIONS_MS.medium };
+
+interface RestaurantPreviewProps extends Pick<ViewProps, 'onLayout'> {
+  result: DiscoverResult;
+  onClose: () => void;
+}
+
+/** A sheet that is not modal, so that the map stays usable above it. */
+export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPreviewProps) {
+  const styles = useStyles();
+  const { restaurant, distanceMi } = result;
+  const status = describeOpenStatus(restaurant, useNow());
+
+  useAndroidBack(onClose);
+  useAnnouncement(`${restaurant.name} selected`);
+
+  return (
+    <BottomSheet
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      animationConfigs={ANIMATION_CONFIG}
+      backgroundComponent={SheetBackground}
+      backgroundStyle={styles.background}
+      handleComponent={null}
+      enablePanDownToClose
+      onClose={onClose}
+    >
+      <BottomSheetView onLayout={onLayout}>
+        <View style={styles.handle} />
+        <RestaurantLink
+          result={result}
+          statusTexts={[status.label, status.detail]}
+          style={styles.card}
+        >
+          <RestaurantPhoto restaurant={restaurant} size={PHOTO_SIZE} style={styles.photo} />
+          <View style={styles.details}>
+            <Text variant="heading" numberOfLines={2}>
+              {restaurant.name}
+            </Text>
+            <Text variant="small" color="textSecondary">
+              {[...restaurant.cuisines, formatDistance(distanceMi)].join(' · ')}
+            </Text>
+            <OpenStatusText status={status} />
+            <View style={styles.tags}>
+              {listOfferedModes(restaurant).map((mode) => (
+                <Tag key={mode} label={FULFILLMENT_MODES[mode].label} />
+              ))}
+            </View>
+          </View>
+          <Icon icon={chevronRightIcon} color="textSecondary" />
+        </RestaurantLink>
+      </BottomSheetView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  background: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, boxShadow: SHADOWS.bar },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.handle,
+  },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.lg,
+  },
+  photo: { borderRadius: RADII.control },
+  details: { flex: 1, gap: 2, marginLeft: SPACING.md },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
+}));

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Illustration } from '@/components/ui/illustration';
+import type { IllustrationName } from '@/constants/illustrations';
+import { RADII } from '@/constants/tokens';
+import type { ColorName } from '@/constants/tokens';
+import { useLayoutHeight } from '@/hooks/use-layout-height';
+import { useTheme } from '@/hooks/use-theme';
+
+const COLUMNS: { name: IllustrationName; tint: ColorName }[][] = [
+  [
+    { name: 'noodles', tint: 'mintTint' },
+    { name: 'taco', tint: 'peachTint' },
+  ],
+  [
+    { name: 'pizza', tint: 'yellowTint' },
+    { name: 'takeout-box', tint: 'brand' },
+  ],
+  [
+    { name: 'sushi', tint: 'pinkTint' },
+    { name: 'burger', tint: 'blueTint' },
+  ],
+];
+const MAX_ILLUSTRATION_SIZE = 84;
+const TILE_GAP = 10;
+const COLUMN_OFFSET = 36;
+
+/** Decorative tiles that fill the height that the rest of the screen leaves. */
+export function FoodCollage() {
+  const { colors } = useTheme();
+  const [height, handleLayout] = useLayoutHeight();
+  const illustrationSize = Math.min(height / 4, MAX_ILLUSTRATION_SIZE);
+
+  return (
+    <View aria-hidden onLayout={handleLayout} style={styles.collage}>
+      {COLUMNS.map((tiles, index) => (
+        <View key={index} style={[styles.column, index === 1 ? styles.raised : styles.lowered]}>
+          {tiles.map(({ name, tint }) => (
+            <View key={name} style={[styles.tile, { backgroundColor: colors[tint] }]}>
+              <Illustration name={name} size={illustrationSize} />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  collage: {
+    flex: 1,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: TILE_GAP,
+    minHeight: 150,
+    overflow: 'hidden',
+  },
+  column: { width: '37%', gap: TILE_GAP },
+  raised: { paddingBottom: COLUMN_OFFSET },
+  lowered: { paddingTop: COLUMN_OFFSET },
+  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.block },
+});
