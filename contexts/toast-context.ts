@@ -1,4 +1,6 @@
-import { createContext, use, useEffect } from 'react';
+import { createContext, useEffect } from 'react';
+
+import { useRequiredContext } from './required-context';
 
 export interface ToastOptions {
   message: string;
@@ -16,9 +18,7 @@ interface ToastContextValue {
 export const ToastContext = createContext<ToastContextValue | null>(null);
 
 export function useToast(): ToastContextValue {
-  const context = use(ToastContext);
-  if (!context) throw new Error('useToast must be called inside UiProvider');
-  return context;
+  return useRequiredContext(ToastContext, 'ToastProvider');
 }
 
 /** Keeps toasts above a bar whose top is `offset` points from the screen's bottom edge. */

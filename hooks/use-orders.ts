@@ -85,6 +85,8 @@ export function useOrderHistory() {
   });
 }
 
+export type OrderHistory = ReturnType<typeof useOrderHistory>;
+
 /** `data` is null when the diner has no order with this id. */
 export function useOrder(orderId: string | undefined) {
   const { connection } = useDependencies();

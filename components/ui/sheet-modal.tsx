@@ -7,6 +7,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { DURATIONS_MS } from '@/constants/tokens';
 import { useAndroidBack } from '@/hooks/use-android-back';
 
+import { DisableableView } from './disableable-view';
+import type { DisableableViewHandle } from './disableable-view';
 import { SheetBackdrop } from './sheet-backdrop';
 import { SheetBackground } from './sheet-background';
 import { IsInsideSheetContext } from './text-input';
@@ -32,6 +34,7 @@ export function SheetModal({
   onRequestClose,
 }: SheetModalProps) {
   const modalRef = useRef<BottomSheetModal>(null);
+  const contentRef = useRef<DisableableViewHandle>(null);
   // Null after unmounting, so that a sheet that is sliding out cannot close its successor.
   const closeHandlerRef = useRef<(() => void) | null>(null);
 
@@ -44,9 +47,11 @@ export function SheetModal({
 
   useEffect(() => {
     const modal = modalRef.current;
+    const disableContent = () => contentRef.current?.disable();
     Keyboard.dismiss();
     modal?.present();
     return () => {
+      disableContent();
       Keyboard.dismiss();
       modal?.dismiss();
     };
@@ -82,7 +87,9 @@ export function SheetModal({
       handleComponent={null}
       onDismiss={() => closeHandlerRef.current?.()}
     >
-      <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+      <DisableableView ref={contentRef}>
+        <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+      </DisableableView>
     </BottomSheetModal>
   );
 }
