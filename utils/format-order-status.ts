@@ -6,16 +6,14 @@ import type { Order } from '@/domain/schemas/order';
 
 import { formatDateTime, formatTime } from './format-time';
 
-const MODE_LABELS = { pickup: 'Pickup', curbside: 'Curbside', delivery: 'Delivery' };
-
 interface StatusText {
   headline: string;
   message: string;
 }
 
 interface OrderStatusDescription extends StatusText {
-  /** The small line above the headline. */
-  overline: string;
+  /** The small line above the headline, when a time belongs there. */
+  overline?: string;
   /** One line that stands alone, for a card. */
   summary: string;
   /** The time left until the estimate, such as "in 20 min". */
@@ -39,7 +37,7 @@ export function describeOrderStatus(order: Order, now: Date): OrderStatusDescrip
   if (status === 'accepted') return describeAcceptedOrder(order, now);
 
   const text = describeHandoff(order);
-  return { ...text, overline: MODE_LABELS[mode], summary: text.headline };
+  return { ...text, summary: text.headline };
 }
 
 function describeUnconfirmedOrder(order: Order, now: Date): OrderStatusDescription {

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 
 import { Block } from '@/components/ui/block';
-import { RefreshControl } from '@/components/ui/refresh-control';
+import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
@@ -22,7 +22,7 @@ export function OrderList() {
   const ordersInProgress = useOrdersInProgress();
   const pastOrders = history.data?.filter((order) => !isOrderActive(order, now)) ?? [];
 
-  const refreshControl = <RefreshControl onRefresh={history.refetch} />;
+  const refreshControl = <PullToRefresh onRefresh={history.refetch} />;
   const inProgressBlock = ordersInProgress.length > 0 && (
     <InProgressBlock orders={ordersInProgress} now={now} />
   );

@@ -4,6 +4,7 @@ import { OrderTimeline } from '@/components/orders/order-timeline';
 import { Block } from '@/components/ui/block';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
+import { FULFILLMENT_MODES } from '@/constants/fulfillment-modes';
 import { SPACING } from '@/constants/tokens';
 import { isOrderActive } from '@/domain/order-status';
 import type { Order } from '@/domain/schemas/order';
@@ -30,7 +31,7 @@ export function StatusBlock({ order, now }: StatusBlockProps) {
     <Block style={styles.block}>
       <View>
         <Text variant="small" color="textSecondary">
-          {overline}
+          {overline ?? FULFILLMENT_MODES[order.mode].label}
         </Text>
         <View style={styles.headlineRow}>
           <Text role="heading" variant="display" style={styles.headline}>
