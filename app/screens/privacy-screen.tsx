@@ -23,7 +23,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
         <PrivacySummary />
         <LegalLinks />
         {status === 'signed_in' && (
-          <Block>
+          <Block hasRows>
             <ListRow
               icon={trashIcon}
               iconTone="error"

@@ -16,7 +16,7 @@ export function AccountLinks() {
   const hasPassword = useHasPassword();
 
   return (
-    <Block>
+    <Block hasRows>
       <ListRow icon={lifebuoyIcon} title="Help" onPress={() => navigate('Help')} />
       {isSignedIn && (
         <ListRow

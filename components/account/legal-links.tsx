@@ -12,7 +12,7 @@ export function LegalLinks() {
   const trailing = <Icon icon={openIcon} size={20} color="textSecondary" />;
 
   return (
-    <Block>
+    <Block hasRows>
       <ListRow
         role="link"
         icon={shieldIcon}

@@ -1,10 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Banner } from '@/components/ui/banner';
-import { Skeleton } from '@/components/ui/skeleton';
+import { RowSkeleton } from '@/components/ui/row-skeleton';
 import { Text } from '@/components/ui/text';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
 
 interface QueryPlaceholderProps {
   query: Pick<UseQueryResult, 'isError' | 'isPaused' | 'refetch'>;
@@ -27,17 +26,8 @@ export function QueryPlaceholder({ query, subject }: QueryPlaceholderProps) {
     );
   }
   return (
-    <View role="progressbar" aria-label={`Loading ${subject}`} style={styles.row}>
-      <Skeleton width={SIZES.touchTarget} height={SIZES.touchTarget} radius={RADII.pill} />
-      <View style={styles.lines}>
-        <Skeleton width="45%" />
-        <Skeleton width="60%" height={12} />
-      </View>
+    <View role="progressbar" aria-label={`Loading ${subject}`}>
+      <RowSkeleton />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, minHeight: SIZES.button },
-  lines: { flex: 1, gap: SPACING.sm },
-});
