@@ -75,6 +75,7 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['dev/index.ts'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   defineLayer(['index.ts', 'components/adapters/**'], ['functions']),
   defineLayer(['app/**'], ['functions'], [SERVICE_PACKAGES]),
   {

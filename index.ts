@@ -4,21 +4,19 @@ import { createElement } from 'react';
 
 import { Root } from '@/app/root';
 import { createGooglePay } from '@/components/adapters/google-pay';
-import { createCardTokenizer } from '@/services/card-tokenizer';
+import { NativeMapView } from '@/components/adapters/native-map-view';
 import { parseConfig } from '@/services/config';
-import { connectFirebase } from '@/services/firebase';
-import { createQueryClient } from '@/services/query-client';
+import { createServices } from '@/services/create-services';
+import { createDeviceNotifications } from '@/services/device-notifications';
 import type { AppDependencies } from '@/types/dependencies';
 
 const config = parseConfig(Constants.expoConfig?.extra?.environment ?? {});
 
 const dependencies: AppDependencies = {
-  config,
-  connection: connectFirebase(config.firebase),
-  queryClient: createQueryClient(),
-  getNow: () => new Date(),
-  cardTokenizer: createCardTokenizer(config.gatewayUrl),
+  ...createServices(config),
   googlePay: createGooglePay(config.googlePay),
+  MapView: NativeMapView,
+  notifications: createDeviceNotifications(),
 };
 
 registerRootComponent(() => createElement(Root, { dependencies }));

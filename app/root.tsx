@@ -11,6 +11,7 @@ import { UiProvider } from '@/components/ui/ui-provider';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { CartProvider } from '@/contexts/cart-context';
 import { DependenciesContext } from '@/contexts/dependencies-context';
+import { LocationProvider } from '@/contexts/location-context';
 import { SessionProvider } from '@/contexts/session-context';
 import { logBackgroundError } from '@/services/errors';
 import type { AppDependencies } from '@/types/dependencies';
@@ -52,7 +53,9 @@ function DataProviders({ dependencies, children }: PropsWithChildren<RootProps>)
     <DependenciesContext value={dependencies}>
       <QueryClientProvider client={dependencies.queryClient}>
         <SessionProvider>
-          <CartProvider>{children}</CartProvider>
+          <LocationProvider>
+            <CartProvider>{children}</CartProvider>
+          </LocationProvider>
         </SessionProvider>
       </QueryClientProvider>
     </DependenciesContext>

@@ -17,6 +17,7 @@ export type RootStackParamList = {
   OrderStatus: { orderId: string; isJustPlaced?: boolean };
   Help: { orderId?: string } | undefined;
   Chat: { orderId: string };
+  Password: undefined;
   Privacy: undefined;
   NotFound: undefined;
 };

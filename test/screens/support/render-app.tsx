@@ -1,26 +1,29 @@
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { Linking } from 'react-native';
 
 import { Root } from '@/app/root';
-import { connectEmulators, createDevConfig } from '@/dev/app-connection';
+import { createDevDependencies } from '@/dev/app-dependencies';
 import { getPorts } from '@/dev/ports';
-import { createCardTokenizer } from '@/services/card-tokenizer';
-import { connectFirebase } from '@/services/firebase';
-import { createQueryClient } from '@/services/query-client';
+import { createNotificationRecorder } from '@/dev/stand-ins/notification-recorder';
+import { saveLocation } from '@/services/location-storage';
+import type { DinerLocation } from '@/services/location-storage';
 import type { AppDependencies } from '@/types/dependencies';
 
 import { emitNetworkState, getDeviceTime, isDeviceOnline } from './device';
 
-const HOST = '127.0.0.1';
+/** In the Pacific, where Discover finds no restaurant of another test. */
+const REMOTE_LOCATION: DinerLocation = { source: 'device', lat: 30, lng: -140 };
 
 interface RenderOptions {
   /** Signed in before the first render. */
   account?: { email: string; password: string };
   /** The path of the link that opens the app, such as `cart` or `restaurant/{id}`. */
   path?: string;
+  /** The saved location. With `null`, storage is left as it is: a fresh install shows the gate. */
+  location?: DinerLocation | null;
   dependencies?: Partial<AppDependencies>;
 }
 
@@ -29,12 +32,18 @@ let activeDependencies: AppDependencies | undefined;
 afterEach(closeApp);
 
 /** Starts the app against the emulators. A second call restarts it with the same device storage. */
-export async function renderApp({ account, path, dependencies: overrides }: RenderOptions = {}) {
+export async function renderApp({
+  account,
+  path,
+  location = REMOTE_LOCATION,
+  dependencies: overrides,
+}: RenderOptions = {}) {
   await closeApp();
   const dependencies = { ...createTestDependencies(), ...overrides };
   activeDependencies = dependencies;
 
   const { auth, firestore } = dependencies.connection;
+  if (location) await saveLocation(location);
   if (account) await signInWithEmailAndPassword(auth, account.email, account.password);
   if (!isDeviceOnline()) await disableNetwork(firestore);
   jest.mocked(Linking.getInitialURL).mockResolvedValue(path ? `takewell://${path}` : null);
@@ -56,31 +65,20 @@ export async function closeApp() {
   if (!activeDependencies) return;
   const { connection, queryClient } = activeDependencies;
   activeDependencies = undefined;
-  cleanup();
+  await cleanupAsync();
   queryClient.clear();
   await deleteApp(connection.auth.app);
 }
 
-function createTestDependencies(): AppDependencies {
-  const ports = getPorts();
-  const config = createDevConfig(HOST, ports);
-  const connection = connectFirebase(config.firebase);
-  connectEmulators(connection, HOST, ports);
+function createTestDependencies() {
+  const dependencies = createDevDependencies('127.0.0.1', getPorts());
 
   // A finite gcTime starts timers that keep Jest from exiting.
-  const queryClient = createQueryClient();
-  const { queries, mutations } = queryClient.getDefaultOptions();
-  queryClient.setDefaultOptions({
+  const { queries, mutations } = dependencies.queryClient.getDefaultOptions();
+  dependencies.queryClient.setDefaultOptions({
     queries: { ...queries, gcTime: Infinity },
     mutations: { ...mutations, gcTime: Infinity },
   });
 
-  return {
-    config,
-    connection,
-    queryClient,
-    getNow: getDeviceTime,
-    cardTokenizer: createCardTokenizer(config.gatewayUrl),
-    googlePay: { canPay: async () => false, Button: () => null },
-  };
+  return { ...dependencies, MapView: () => null, notifications: createNotificationRecorder() };
 }

@@ -1,0 +1,32 @@
+import { connectAuthEmulator } from 'firebase/auth';
+import type { Persistence } from 'firebase/auth';
+import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFunctionsEmulator } from 'firebase/functions';
+
+import type { AppConfig } from '@/services/config';
+import { createServices } from '@/services/create-services';
+
+import { DEV_PROJECT_ID } from './ports';
+import type { Ports } from './ports';
+
+/** Returns the real services, connected to the emulators and the fake gateway on `host`. */
+export function createDevDependencies(host: string, ports: Ports, persistence?: Persistence) {
+  const services = createServices(createDevConfig(host, ports), persistence);
+  const { auth, firestore, functions } = services.connection;
+  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
+  connectFirestoreEmulator(firestore, host, ports.firestore);
+  connectFunctionsEmulator(functions, host, ports.functions);
+
+  return { ...services, googlePay: { canPay: async () => false, Button: () => null } };
+}
+
+function createDevConfig(host: string, ports: Ports): AppConfig {
+  return {
+    firebase: { apiKey: 'demo-api-key', projectId: DEV_PROJECT_ID, appId: 'demo-app-id' },
+    gatewayUrl: `http://${host}:${ports.gateway}`,
+    googlePay: { gateway: 'example', gatewayMerchantId: 'exampleGatewayMerchantId' },
+    support: { phone: '+15035550100', email: 'help@takewell.example', hours: '7 AM to 11 PM PT' },
+    privacyUrl: 'https://takewell.example/privacy',
+    termsUrl: 'https://takewell.example/terms',
+  };
+}

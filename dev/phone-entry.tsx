@@ -1,0 +1,26 @@
+import { useReactQueryDevTools } from '@dev-plugins/react-query';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+
+import { Root } from '@/app/root';
+import { NativeMapView } from '@/components/adapters/native-map-view';
+import { createDeviceNotifications } from '@/services/device-notifications';
+
+import { createDevDependencies } from './app-dependencies';
+import { getPorts } from './ports';
+
+const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+const ports = getPorts(Constants.expoConfig?.extra?.portOffset);
+
+const dependencies = {
+  ...createDevDependencies(hostname, ports),
+  MapView: NativeMapView,
+  notifications: createDeviceNotifications(),
+};
+
+function PhoneApp() {
+  useReactQueryDevTools(dependencies.queryClient);
+  return <Root dependencies={dependencies} />;
+}
+
+registerRootComponent(PhoneApp);
