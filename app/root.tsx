@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { OrderUpdates } from '@/components/orders/order-updates';
 import { UiProvider } from '@/components/ui/ui-provider';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { CartProvider } from '@/contexts/cart-context';
@@ -38,7 +39,10 @@ export function Root({ dependencies }: RootProps) {
           <ErrorBoundary>
             <DataProviders dependencies={dependencies}>
               <NavigationProvider>
-                <UiProvider>{(areFontsLoaded || fontError) && <RootNavigator />}</UiProvider>
+                <UiProvider>
+                  {(areFontsLoaded || fontError) && <RootNavigator />}
+                  <OrderUpdates />
+                </UiProvider>
               </NavigationProvider>
             </DataProviders>
           </ErrorBoundary>

@@ -8,6 +8,7 @@ import { createServices } from '@/services/create-services';
 
 import { DEV_PROJECT_ID } from './ports';
 import type { Ports } from './ports';
+import { googlePayStandIn } from './stand-ins/google-pay';
 
 /** Returns the real services, connected to the emulators and the fake gateway on `host`. */
 export function createDevDependencies(host: string, ports: Ports, persistence?: Persistence) {
@@ -17,7 +18,7 @@ export function createDevDependencies(host: string, ports: Ports, persistence?: 
   connectFirestoreEmulator(firestore, host, ports.firestore);
   connectFunctionsEmulator(functions, host, ports.functions);
 
-  return { ...services, googlePay: { canPay: async () => false, Button: () => null } };
+  return { ...services, googlePay: googlePayStandIn };
 }
 
 function createDevConfig(host: string, ports: Ports): AppConfig {

@@ -80,5 +80,11 @@ function createTestDependencies() {
     mutations: { ...mutations, gcTime: Infinity },
   });
 
-  return { ...dependencies, MapView: () => null, notifications: createNotificationRecorder() };
+  return {
+    ...dependencies,
+    getNow: getDeviceTime,
+    googlePay: { ...dependencies.googlePay, canPay: async () => false },
+    MapView: () => null,
+    notifications: createNotificationRecorder(),
+  };
 }
