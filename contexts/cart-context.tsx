@@ -24,10 +24,15 @@ function useCartStore(): CartStore {
   return useRequiredContext(CartContext, 'CartProvider');
 }
 
+/** Re-renders the caller only when the result of `selectValue` changes. */
+function useCartSelector<Value>(selectValue: (cart: Cart | null) => Value): Value {
+  const { subscribe, getCart } = useCartStore();
+  return useSyncExternalStore(subscribe, () => selectValue(getCart()));
+}
+
 /** Returns null while the cart has no lines. */
 export function useCart(): Cart | null {
-  const { subscribe, getCart } = useCartStore();
-  return useSyncExternalStore(subscribe, getCart);
+  return useCartSelector((cart) => cart);
 }
 
 /** The actions are referentially stable, and a cart change does not re-render the caller. */
@@ -35,12 +40,15 @@ export function useCartActions(): CartStore['actions'] {
   return useCartStore().actions;
 }
 
-/** Returns an item's quantity over all lines, and re-renders the caller only when that changes. */
+/** Returns an item's quantity over all lines. */
 export function useItemQuantity(restaurantId: string, itemId: string): number {
-  const { subscribe, getCart } = useCartStore();
-  return useSyncExternalStore(subscribe, () => {
-    const cart = getCart();
+  return useCartSelector((cart) => {
     if (cart?.restaurant.id !== restaurantId) return 0;
     return countItems(cart.lines.filter((line) => line.itemId === itemId));
   });
+}
+
+/** True when the cart holds lines from a restaurant other than `restaurantId`. */
+export function useHasOtherCart(restaurantId: string): boolean {
+  return useCartSelector((cart) => cart !== null && cart.restaurant.id !== restaurantId);
 }

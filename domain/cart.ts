@@ -5,10 +5,12 @@ import type { MenuItem } from './schemas/menu';
 
 export type LineSelection = Pick<CartLine, 'optionIds' | 'qty' | 'note'>;
 
+export const DEFAULT_SELECTION: LineSelection = { optionIds: [], qty: 1, note: '' };
+
 /** `quantity`: a merged line was capped. `line_count`: the line was not added. */
 export type CartLimit = 'quantity' | 'line_count';
 
-export interface CartUpdate {
+interface CartUpdate {
   lines: NamedCartLine[];
   exceededLimit?: CartLimit;
 }

@@ -17,12 +17,10 @@ interface LineChangeNoticeProps {
   onEdit: (target: EditTarget) => void;
 }
 
-/** Renders nothing for an unchanged line. */
 export function LineChangeNotice({ checkedLine, onEdit }: LineChangeNoticeProps) {
   const styles = useStyles();
   const { replaceLine, removeLine } = useLineActions();
   const { status, line, item } = checkedLine;
-  if (status === 'unchanged') return null;
 
   const renderAction = (label: string, onPress: () => void) => (
     <TextButton

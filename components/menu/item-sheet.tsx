@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/tokens';
-import { createCartLine } from '@/domain/cart';
+import { createCartLine, DEFAULT_SELECTION } from '@/domain/cart';
 import type { LineSelection } from '@/domain/cart';
 import { MAX_LINE_QUANTITY, MAX_NOTE_LENGTH } from '@/domain/limits';
 import { findInvalidGroup } from '@/domain/options';
@@ -25,8 +25,6 @@ import { formatMoney } from '@/utils/format-number';
 import { formatGroupError } from '@/utils/format-option-rule';
 
 import { OptionGroupSection } from './option-group-section';
-
-const EMPTY_SELECTION: LineSelection = { optionIds: [], qty: 1, note: '' };
 
 interface ItemSheetProps {
   item: MenuItem;
@@ -44,7 +42,7 @@ interface ItemSheetProps {
 export function ItemSheet({
   item,
   restaurantPhone,
-  initialSelection = EMPTY_SELECTION,
+  initialSelection = DEFAULT_SELECTION,
   submitLabel,
   disabledReason,
   onSubmit,

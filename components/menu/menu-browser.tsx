@@ -1,0 +1,122 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { PullToRefresh } from '@/components/ui/pull-to-refresh';
+import { RADII, SPACING } from '@/constants/tokens';
+import type { Restaurant } from '@/domain/schemas/restaurant';
+import { useLayoutHeight } from '@/hooks/use-layout-height';
+import { useMenuScroll } from '@/hooks/use-menu-scroll';
+import { createThemedStyles } from '@/hooks/use-theme';
+import type { MenuSection } from '@/utils/menu-rows';
+
+import { CategoryBar } from './category-bar';
+import { CoverPhoto, useCoverHeight } from './cover-photo';
+import { MenuList } from './menu-list';
+import { RestaurantHeader } from './restaurant-header';
+import { RestaurantSummary } from './restaurant-summary';
+
+const BAR_TOP_PADDING = SPACING.md;
+
+interface MenuBrowserProps {
+  restaurant: Restaurant;
+  sections: MenuSection[];
+  /** Shown while `sections` is empty. */
+  placeholder: ReactElement;
+  /** True while the search overlay covers this view. */
+  isCovered: boolean;
+  onSearch: () => void;
+  onRefresh: () => Promise<unknown>;
+}
+
+/** The photo, the summary and the full menu, under a header that collapses as they scroll. */
+export function MenuBrowser({
+  restaurant,
+  sections,
+  placeholder,
+  isCovered,
+  onSearch,
+  onRefresh,
+}: MenuBrowserProps) {
+  const styles = useStyles();
+  const coverHeight = useCoverHeight();
+  const [toolbarHeight, handleToolbarLayout] = useLayoutHeight();
+  const [summaryHeight, handleSummaryLayout] = useLayoutHeight();
+  const [barHeight, handleBarLayout] = useLayoutHeight();
+  const collapseOffset = coverHeight - toolbarHeight;
+  const {
+    listRef,
+    rows,
+    scrollOffset,
+    activeIndex,
+    isCollapsed,
+    isBarPinned,
+    handleScroll,
+    scrollToSection,
+  } = useMenuScroll(sections, {
+    collapseOffset,
+    pinOffset: collapseOffset + summaryHeight + BAR_TOP_PADDING,
+    pinnedHeight: toolbarHeight + barHeight,
+  });
+
+  const hasMenu = sections.length > 0;
+  const categoryBar = hasMenu && (
+    <CategoryBar sections={sections} activeIndex={activeIndex} onSelect={scrollToSection} />
+  );
+
+  const listHeader = (
+    <>
+      <CoverPhoto
+        restaurant={restaurant}
+        height={coverHeight}
+        scrollOffset={scrollOffset}
+        isUnderStatusBar={!isCollapsed && !isCovered}
+      />
+      <View onLayout={handleSummaryLayout} style={styles.summary}>
+        <RestaurantSummary restaurant={restaurant} />
+      </View>
+      {hasMenu && (
+        <View style={styles.barBlock}>
+          <View onLayout={handleBarLayout} style={isBarPinned && { height: barHeight }}>
+            {!isBarPinned && categoryBar}
+          </View>
+        </View>
+      )}
+    </>
+  );
+
+  return (
+    <View aria-hidden={isCovered} collapsable={false} style={styles.container}>
+      <RestaurantHeader
+        title={restaurant.name}
+        scrollOffset={scrollOffset}
+        collapseOffset={collapseOffset}
+        isCollapsed={isCollapsed}
+        categoryBar={isBarPinned && categoryBar}
+        onSearch={hasMenu ? onSearch : undefined}
+        onLayout={handleToolbarLayout}
+      />
+      <MenuList
+        ref={listRef}
+        data={rows}
+        isHeaderAttached
+        ListHeaderComponent={listHeader}
+        ListEmptyComponent={placeholder}
+        refreshControl={<PullToRefresh onRefresh={onRefresh} progressViewOffset={toolbarHeight} />}
+        onScroll={handleScroll}
+        scrollEventThrottle={16}
+        showsVerticalScrollIndicator={false}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  summary: { paddingBottom: SPACING.sm },
+  barBlock: {
+    paddingTop: BAR_TOP_PADDING,
+    borderTopLeftRadius: RADII.block,
+    borderTopRightRadius: RADII.block,
+    backgroundColor: colors.surface,
+  },
+}));
