@@ -51,11 +51,11 @@ export async function writeEmulatorProject(host: string, ports: Ports): Promise<
   return projectDirectory;
 }
 
-/** Bundles the dev functions entry into `projectDirectory`, and again on every source change. */
-export async function watchFunctions(projectDirectory: string) {
+/** Bundles `entryPath` into `projectDirectory`, and again on every source change. */
+export async function watchFunctions(entryPath: string, projectDirectory: string) {
   const buildContext = await context({
     ...FUNCTIONS_BUILD_OPTIONS,
-    entryPoints: [path.join(PROJECT_ROOT, 'dev/functions/index.ts')],
+    entryPoints: [path.resolve(PROJECT_ROOT, entryPath)],
     outfile: path.join(projectDirectory, FUNCTIONS_SOURCE, functionsPackage.main),
   });
   await buildContext.rebuild();

@@ -19,13 +19,16 @@ import { startSmtpServer } from './smtp-server';
 interface BackendOptions {
   /** This computer's address on the local network. Without it, every server binds to loopback. */
   lanAddress?: string;
+  /** Absolute, or relative to the project root. */
+  functionsEntryPath?: string;
 }
 
 /**
  * Starts the emulators and the stand-ins on the ports that `PORT_OFFSET` selects, and loads the
  * demo data. If it rejects, the caller must exit, which stops whatever had started.
  */
-export async function startBackend({ lanAddress }: BackendOptions = {}) {
+export async function startBackend(options: BackendOptions = {}) {
+  const { lanAddress, functionsEntryPath = 'dev/functions/index.ts' } = options;
   const host = lanAddress ? '0.0.0.0' : LOOPBACK_HOST;
   const ports = getPorts();
   const urls = getUrls(ports);
@@ -34,7 +37,7 @@ export async function startBackend({ lanAddress }: BackendOptions = {}) {
   selectEmulators(ports);
 
   const projectDirectory = await writeEmulatorProject(host, ports);
-  const functionsWatcher = await watchFunctions(projectDirectory);
+  const functionsWatcher = await watchFunctions(functionsEntryPath, projectDirectory);
   const emulators = await startEmulators(projectDirectory);
 
   const dependencies = createDevDependencies(ports);
