@@ -12,6 +12,7 @@ import { createCatalogRouter } from './api/catalog-router';
 import { createKitchenRouter } from './api/kitchen-router';
 import { createMessageRouter } from './api/message-router';
 import { createAssetRouter } from './asset-router';
+import { createPageRouter } from './page-router';
 
 interface ConsoleServices {
   firestore: Firestore;
@@ -27,6 +28,7 @@ const handleValidationError: ErrorRequestHandler = (error, _request, response, n
 
 export function createConsoleApp({ firestore, gateway, kitchen, smtpServer }: ConsoleServices) {
   return express()
+    .use(createPageRouter())
     .use('/assets', createAssetRouter(DEMO_ASSET_DIRECTORY))
     .use(express.json())
     .use('/api', createMessageRouter(smtpServer), createCatalogRouter(firestore))

@@ -14,25 +14,29 @@ export const autoAdvanceSchema = z.object({
 export type AutoAdvanceSetting = z.output<typeof autoAdvanceSchema>;
 export type AutoAdvanceRequest = z.input<typeof autoAdvanceSchema>;
 
-export type OrderProgress = Pick<Order, 'mode' | 'status' | 'statusTimes' | 'scheduledFor'>;
+type OrderProgress = Pick<Order, 'mode' | 'status' | 'statusTimes' | 'scheduledFor'>;
 
-function getNextStatus(order: OrderProgress, now: Date): OrderStatus | null {
-  switch (order.status) {
+/** Returns the kitchen's next message for `order`, or null once the order has ended. */
+export function getNextStatus({ mode, status, statusTimes }: OrderProgress) {
+  switch (status) {
     case 'placed':
       return 'accepted';
     case 'accepted':
-      if (order.scheduledFor && now < order.scheduledFor) return null;
-      return order.mode === 'delivery' ? 'out_for_delivery' : 'ready';
-    case 'ready':
-      // A curbside order waits for the diner's "I'm here".
-      return order.mode === 'curbside' ? null : 'completed';
+      return mode === 'delivery' ? 'out_for_delivery' : 'ready';
     case 'arrived':
-      return order.statusTimes.ready ? 'completed' : 'ready';
+      return statusTimes.ready ? 'completed' : 'ready';
+    case 'ready':
     case 'out_for_delivery':
       return 'completed';
     default:
       return null;
   }
+}
+
+/** A scheduled order waits for its slot, and a curbside order for the diner's arrival. */
+function isWaitingForDiner({ mode, status, scheduledFor }: OrderProgress, now: Date): boolean {
+  if (status === 'accepted') return scheduledFor !== undefined && now < scheduledFor;
+  return status === 'ready' && mode === 'curbside';
 }
 
 /** Returns the status that the kitchen sends for `order` at `now`, or null while it waits. */
@@ -43,5 +47,5 @@ export function getDueStatus(
 ): OrderStatus | null {
   const lastChangeMs = Math.max(...Object.values(order.statusTimes).map((time) => time.getTime()));
   const isDue = isEnabled && now.getTime() - lastChangeMs >= stepSeconds * 1000;
-  return isDue ? getNextStatus(order, now) : null;
+  return isDue && !isWaitingForDiner(order, now) ? getNextStatus(order) : null;
 }
