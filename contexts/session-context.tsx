@@ -32,7 +32,11 @@ function useSignOutCleanup({ status, uid }: Session) {
   const queryClient = useQueryClient();
 
   useEffect(() => {
-    return () => queryClient.removeQueries({ queryKey: getDinerQueryKey(uid) });
+    if (uid === null) return;
+    return () => {
+      queryClient.removeQueries({ queryKey: getDinerQueryKey(uid) });
+      queryClient.getMutationCache().clear();
+    };
   }, [queryClient, uid]);
 
   // Also runs after restoring, because a session can be revoked while the app is closed.
