@@ -1,0 +1,88 @@
+import { useState } from 'react';
+
+import { useCartActions } from '@/contexts/cart-context';
+import { useToast } from '@/contexts/toast-context';
+import { buildOrderInput } from '@/domain/order-input';
+import type { OrderPayment } from '@/domain/order-input';
+import { hasPriceChanged } from '@/domain/price-change';
+import type { PriceChange, PriceQuote } from '@/domain/price-change';
+import type { Cart } from '@/services/cart-store';
+import type { CheckoutPreferences } from '@/services/checkout-preferences';
+import { playHaptic } from '@/services/haptics';
+import type { CheckoutSheetName, OrderBlocker, OrderFailure } from '@/types/checkout';
+import { formatOrderFailure } from '@/utils/format-order-failure';
+
+import { useCartCheckOnFocus, useCheckedCart } from './use-checked-cart';
+import { useCheckoutForm } from './use-checkout-form';
+import { usePlaceOrder } from './use-order-request';
+
+const TIME_REJECTION_REASONS = ['restaurant_closed', 'not_accepting_orders', 'slot_unavailable'];
+
+export interface CheckoutOptions {
+  uid: string;
+  storedCart: Cart;
+  preferences: CheckoutPreferences;
+}
+
+export type Checkout = ReturnType<typeof useCheckout>;
+
+export function useCheckout({ uid, storedCart, preferences }: CheckoutOptions) {
+  const cart = useCheckedCart(storedCart);
+  const { restaurant } = cart;
+  // The stored mode, so that a mode that is no longer offered is not replaced silently.
+  const formState = useCheckoutForm({ uid, preferences, restaurant, mode: storedCart.mode });
+  const { form, choices, addressesQuery, cardsQuery } = formState;
+  const { placeOrder, isPlacing, isOutcomeUnknown } = usePlaceOrder(uid);
+  const { acceptPrices } = useCartActions();
+  const { showToast } = useToast();
+  const [sheetName, setSheetName] = useState<CheckoutSheetName | null>(null);
+  const [priceChange, setPriceChange] = useState<PriceChange | null>(null);
+  useCartCheckOnFocus(cart);
+
+  const cartPrices: PriceChange = {
+    previous: { lines: storedCart.lines, totals: cart.acceptedTotals },
+    current: cart,
+  };
+  const blocker: OrderBlocker | undefined = cart.blocker ?? formState.blocker;
+
+  function handleFailure(failure: OrderFailure, { lines }: PriceQuote) {
+    showToast({ message: formatOrderFailure(failure, lines), tone: 'error' });
+    if (failure.outcome !== 'rejected') return;
+    // The device's clock may still consider the rejected time valid.
+    if (TIME_REJECTION_REASONS.includes(failure.reason)) void form.setFieldValue('time', null);
+    void Promise.all([cart.refresh(), addressesQuery.refetch(), cardsQuery.refetch()]);
+  }
+
+  /** `quote` is the one on the pressed button. The server charges its total or nothing. */
+  async function submitOrder(quote: PriceQuote, payment: OrderPayment) {
+    form.handleSubmit();
+    acceptPrices(restaurant, quote.lines);
+    const result = await placeOrder(
+      buildOrderInput({ restaurantId: restaurant.id, tip: cart.tip, quote, choices, payment }),
+    );
+    if (!result || result.outcome === 'placed') return;
+
+    playHaptic('error');
+    setPriceChange(result.outcome === 'price_changed' ? { previous: quote, current: result } : null);
+    if (result.outcome === 'rejected' || result.outcome === 'payment_failed') {
+      handleFailure(result, quote);
+    }
+  }
+
+  return {
+    ...formState,
+    cart,
+    blocker,
+    isPlacing,
+    isOutcomeUnknown,
+    submitOrder,
+    sheetName,
+    openSheet: (name: CheckoutSheetName) => setSheetName(name),
+    closeSheet: () => setSheetName(null),
+    /** The change that the price sheet shows. Null while the sheet is closed. */
+    priceChange,
+    hasUnconfirmedPrices: hasPriceChanged(cartPrices),
+    openPriceChange: () => setPriceChange(cartPrices),
+    closePriceChange: () => setPriceChange(null),
+  };
+}
