@@ -34,9 +34,21 @@ export interface CheckoutChoices {
   payment: PaymentChoice | undefined;
 }
 
+/** Delivery is available without an `address`, because the diner is then asked for one. */
+export function isModeAvailable(restaurant: Restaurant, mode: FulfillmentMode, address?: Address) {
+  return mode === 'delivery' && address
+    ? isWithinDeliveryRange(restaurant, address)
+    : restaurant[mode];
+}
+
 export function isTimeAvailable(schedule: OrderSchedule, time: OrderTime | null, now: Date) {
   if (time === null) return false;
   return time === 'asap' ? isAsapAvailable(schedule, now) : isSlotAvailable(schedule, time, now);
+}
+
+/** Returns the element of `slots` at the same instant as `time`. */
+export function findSlot(slots: Date[], time: OrderTime | null): Date | undefined {
+  return slots.find((slot) => time instanceof Date && slot.getTime() === time.getTime());
 }
 
 export function validateVehicle({ make, colour }: VehicleInput): Partial<VehicleInput> {

@@ -1,7 +1,12 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 
-import { parseVehicle, selectAddress, selectPayment, validateVehicle } from '@/domain/checkout-form';
+import {
+  parseVehicle,
+  selectAddress,
+  selectPayment,
+  validateVehicle,
+} from '@/domain/checkout-form';
 import type { CheckoutChoices, CheckoutValues } from '@/domain/checkout-form';
 import type { FulfillmentMode } from '@/domain/schemas/cart';
 import type { Restaurant } from '@/domain/schemas/restaurant';
@@ -50,21 +55,19 @@ export function useCheckoutForm({ uid, preferences, restaurant, mode }: Checkout
   });
 
   const { time, addressId, paymentId } = form.values;
-  const cards = cardsQuery.data ?? [];
+  const cards = cardsQuery.data;
   const choices: CheckoutChoices = {
     mode,
     time,
     vehicle: parseVehicle(form.values),
     address: selectAddress(addressesQuery.data ?? [], addressId, restaurant),
-    payment: cardsQuery.isPending
-      ? undefined
-      : selectPayment({ cards, isGooglePayAvailable }, paymentId, now),
+    payment: cards && selectPayment({ cards, isGooglePayAvailable }, paymentId, now),
   };
   const blocker = findChoiceBlocker(choices, {
     restaurant,
     now,
     areAddressesLoaded: addressesQuery.data !== undefined,
-    cardCount: cardsQuery.data?.length,
+    cardCount: cards?.length,
   });
 
   return { form, choices, blocker, now, addressesQuery, cardsQuery, isGooglePayAvailable };

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { useCartActions } from '@/contexts/cart-context';
 import { useToast } from '@/contexts/toast-context';
@@ -32,7 +33,7 @@ export function useCheckout({ uid, storedCart, preferences }: CheckoutOptions) {
   // The stored mode, so that a mode that is no longer offered is not replaced silently.
   const formState = useCheckoutForm({ uid, preferences, restaurant, mode: storedCart.mode });
   const { form, choices, addressesQuery, cardsQuery } = formState;
-  const { placeOrder, isPlacing, isOutcomeUnknown } = usePlaceOrder(uid);
+  const { placeOrder, isSending, isOutcomeUnknown } = usePlaceOrder(uid);
   const { acceptPrices } = useCartActions();
   const { showToast } = useToast();
   const [sheetName, setSheetName] = useState<CheckoutSheetName | null>(null);
@@ -43,10 +44,18 @@ export function useCheckout({ uid, storedCart, preferences }: CheckoutOptions) {
     previous: { lines: storedCart.lines, totals: cart.acceptedTotals },
     current: cart,
   };
-  const blocker: OrderBlocker | undefined = cart.blocker ?? formState.blocker;
+  const isAwaitingOutcome = isSending || isOutcomeUnknown;
+  const blocker: OrderBlocker | undefined = isAwaitingOutcome
+    ? undefined
+    : (cart.blocker ?? formState.blocker);
 
   function handleFailure(failure: OrderFailure, { lines }: PriceQuote) {
-    showToast({ message: formatOrderFailure(failure, lines), tone: 'error' });
+    const isDeclined = failure.outcome === 'payment_failed' && failure.failureReason === 'declined';
+    showToast({
+      message: formatOrderFailure(failure, lines),
+      tone: 'error',
+      action: isDeclined ? { label: 'Switch', onPress: () => setSheetName('payment') } : undefined,
+    });
     if (failure.outcome !== 'rejected') return;
     // The device's clock may still consider the rejected time valid.
     if (TIME_REJECTION_REASONS.includes(failure.reason)) void form.setFieldValue('time', null);
@@ -55,6 +64,7 @@ export function useCheckout({ uid, storedCart, preferences }: CheckoutOptions) {
 
   /** `quote` is the one on the pressed button. The server charges its total or nothing. */
   async function submitOrder(quote: PriceQuote, payment: OrderPayment) {
+    Keyboard.dismiss();
     form.handleSubmit();
     acceptPrices(restaurant, quote.lines);
     const result = await placeOrder(
@@ -63,18 +73,22 @@ export function useCheckout({ uid, storedCart, preferences }: CheckoutOptions) {
     if (!result || result.outcome === 'placed') return;
 
     playHaptic('error');
-    setPriceChange(result.outcome === 'price_changed' ? { previous: quote, current: result } : null);
-    if (result.outcome === 'rejected' || result.outcome === 'payment_failed') {
-      handleFailure(result, quote);
+    if (result.outcome === 'price_changed') {
+      setPriceChange({ previous: quote, current: result });
+      void cart.refresh();
+      return;
     }
+    setPriceChange(null);
+    if (result.outcome !== 'unknown') handleFailure(result, quote);
   }
 
   return {
     ...formState,
     cart,
     blocker,
-    isPlacing,
+    isSending,
     isOutcomeUnknown,
+    isAwaitingOutcome,
     submitOrder,
     sheetName,
     openSheet: (name: CheckoutSheetName) => setSheetName(name),

@@ -1,5 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
-import { queryOptions, skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import {
+  queryOptions,
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useCartActions } from '@/contexts/cart-context';
@@ -10,7 +16,11 @@ import type { OrderInput } from '@/domain/order-input';
 import type { ResolveOrderResult } from '@/domain/schemas/order-request';
 import { callFunction } from '@/services/call-function';
 import { playHaptic } from '@/services/haptics';
-import { readStoredRequest, removeStoredRequest, sendOrderRequest } from '@/services/order-requests';
+import {
+  readStoredRequest,
+  removeStoredRequest,
+  sendOrderRequest,
+} from '@/services/order-requests';
 import { getDinerQueryKey } from '@/services/query-client';
 import { formatOrderFailure } from '@/utils/format-order-failure';
 
@@ -48,6 +58,8 @@ function useOpenPlacedOrder() {
 }
 
 export function usePlaceOrder(uid: string) {
+  const navigation = useNavigation();
+  const { showToast } = useToast();
   const { connection } = useDependencies();
   const queryClient = useQueryClient();
   const openPlacedOrder = useOpenPlacedOrder();
@@ -67,6 +79,12 @@ export function usePlaceOrder(uid: string) {
     },
   });
 
+  // Only `openPlacedOrder` may close the screen meanwhile, so that the diner sees the outcome.
+  usePreventRemove(mutation.isPending, ({ data: { action } }) => {
+    if (action.type === 'RESET') navigation.dispatch(action);
+    else showToast({ message: 'One moment, we’re placing your order.' });
+  });
+
   /** Sends nothing and returns undefined while an earlier request has no final outcome. */
   async function placeOrder(input: OrderInput) {
     // Read from the client, because a second tap can precede the next render.
@@ -75,7 +93,7 @@ export function usePlaceOrder(uid: string) {
     return isResolved && !isSending ? mutation.mutateAsync(input) : undefined;
   }
 
-  return { placeOrder, isPlacing: mutation.isPending, isOutcomeUnknown: Boolean(unknownRequest) };
+  return { placeOrder, isSending: mutation.isPending, isOutcomeUnknown: Boolean(unknownRequest) };
 }
 
 /**

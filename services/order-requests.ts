@@ -22,9 +22,7 @@ const storedRequestSchema = z.object({
 type StoredOrderRequest = z.infer<typeof storedRequestSchema>;
 
 type SendOrderResult =
-  | PlaceOrderResult
-  | OrderFailure
-  | { outcome: 'unknown'; request: StoredOrderRequest };
+  PlaceOrderResult | OrderFailure | { outcome: 'unknown'; request: StoredOrderRequest };
 
 /** Any other error leaves the outcome unknown. */
 const FAILURE_REASONS_BY_CODE: Record<string, SendFailureReason> = {

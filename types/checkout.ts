@@ -10,7 +10,7 @@ export type OrderFailure =
   | { outcome: 'rejected'; reason: RejectionReason | SendFailureReason; lineIndex?: number };
 
 export type CheckoutSheetName =
-  'time' | 'payment' | 'new_card' | 'address' | 'new_address' | 'address_phone';
+  'time' | 'payment' | 'new_card' | 'address' | 'new_address' | 'edit_address';
 
 /** Why the order cannot be placed yet. It has neither field while data is loading. */
 export interface OrderBlocker {

@@ -50,7 +50,7 @@ function findAddressBlocker(
     return { message: 'Choose pickup or another address' };
   }
   if (address.phone) return undefined;
-  return { action: { label: 'Add a phone number for the driver', sheetName: 'address_phone' } };
+  return { action: { label: 'Add a phone number for the driver', sheetName: 'edit_address' } };
 }
 
 function findTimeBlocker(
