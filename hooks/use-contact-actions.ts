@@ -1,11 +1,12 @@
 import { setStringAsync } from 'expo-clipboard';
 import { openURL } from 'expo-linking';
+import { Platform } from 'react-native';
 
 import { useToast } from '@/contexts/toast-context';
 import { formatPhone, parsePhone } from '@/domain/phone';
 import { logBackgroundError } from '@/services/errors';
 
-/** Opens the dialer or the mail app. When the device cannot, a toast offers to copy the contact. */
+/** Opens the phone, mail or maps app. When that fails, a toast offers to copy the contact. */
 export function useContactActions() {
   const { showToast } = useToast();
 
@@ -35,5 +36,11 @@ export function useContactActions() {
     openContactUrl(url, address, `We couldn’t open a mail app. Write to ${address}.`);
   }
 
-  return { callPhone, sendEmail };
+  function openDirections({ address }: { address: string }) {
+    const urlPrefix = Platform.OS === 'ios' ? 'https://maps.apple.com/?daddr=' : 'geo:0,0?q=';
+    const url = urlPrefix + encodeURIComponent(address);
+    openContactUrl(url, address, `We couldn’t open a maps app. The address is ${address}.`);
+  }
+
+  return { callPhone, sendEmail, openDirections };
 }

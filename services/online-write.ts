@@ -8,7 +8,7 @@ import type { FirebaseConnection } from './firebase';
  * the SDK queues an offline write and leaves its promise pending.
  */
 export async function runOnlineWrite(
-  { firestore }: FirebaseConnection,
+  { firestore }: Pick<FirebaseConnection, 'firestore'>,
   write: (transaction: Transaction) => unknown,
 ): Promise<void> {
   await runTransaction(firestore, async (transaction) => write(transaction), { maxAttempts: 2 });

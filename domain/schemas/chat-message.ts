@@ -12,3 +12,8 @@ export const chatMessageSchema = z.object({
   createdAt: dateSchema,
 });
 export type ChatMessage = z.infer<typeof chatMessageSchema>;
+
+/** A message on the diner's device that the chat's listener has not delivered yet. */
+export interface OutgoingMessage extends Pick<ChatMessage, 'id' | 'text'> {
+  status: 'sending' | 'sent' | 'failed';
+}

@@ -1,5 +1,7 @@
 import { useSyncExternalStore } from 'react';
 
+import { SupportPanel } from '@/dev/console/support/support-panel';
+
 import { ChargePanel } from './charge-panel';
 import { EmailPanel } from './email-panel';
 import { ErrorToast } from './error-toast';
@@ -10,6 +12,7 @@ import { PushPanel } from './push-panel';
 const TABS = [
   { hash: '#kitchen', label: 'Kitchen', Panel: KitchenPanel },
   { hash: '#menus', label: 'Menus', Panel: MenuPanel },
+  { hash: '#support', label: 'Support', Panel: SupportPanel },
   { hash: '#email', label: 'E-mail', Panel: EmailPanel },
   { hash: '#push', label: 'Push', Panel: PushPanel },
   { hash: '#charges', label: 'Charges', Panel: ChargePanel },
