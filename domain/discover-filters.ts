@@ -1,4 +1,5 @@
 import { isRestaurantOpen } from './hours';
+import { memoizeFunction } from './memoize';
 import { sortByDistance } from './nearby';
 import type { Coordinates } from './schemas/common';
 import type { Restaurant } from './schemas/restaurant';
@@ -22,7 +23,8 @@ export interface DiscoverResult {
   cuisineKeys: string[];
 }
 
-const getCuisineKey = (cuisine: string) => cuisine.toLowerCase();
+/** Spellings such as "Thai" and "thai" share one key. */
+const getCuisineKey = memoizeFunction(normalizeSearchText);
 
 /** Returns the results nearest to `origin` first. */
 export function buildResults(
@@ -35,7 +37,7 @@ export function buildResults(
     distanceMi,
     isOpen: isRestaurantOpen(restaurant, now),
     normalizedName: normalizeSearchText(restaurant.name),
-    cuisineKeys: restaurant.cuisines.map(getCuisineKey),
+    cuisineKeys: restaurant.cuisines.map((cuisine) => getCuisineKey(cuisine)),
   }));
 }
 
@@ -45,7 +47,7 @@ export function hasActiveFilter({ searchText, cuisines, isOpenNow }: DiscoverFil
 
 export function filterResults(results: DiscoverResult[], filters: DiscoverFilters) {
   const matchesSearch = createSearchMatcher(filters.searchText);
-  const selectedKeys = filters.cuisines.map(getCuisineKey);
+  const selectedKeys = filters.cuisines.map((cuisine) => getCuisineKey(cuisine));
   return results.filter(
     ({ isOpen, cuisineKeys, normalizedName }) =>
       (isOpen || !filters.isOpenNow) &&
@@ -61,7 +63,7 @@ export function toggleCuisine(filters: DiscoverFilters, cuisine: string): Discov
   return { ...filters, cuisines };
 }
 
-/** Returns each cuisine of `restaurants` once, whatever its letter case, most frequent first. */
+/** Returns each cuisine of `restaurants` once, most frequent first. */
 export function listCuisines(restaurants: Restaurant[]): string[] {
   const entriesByKey = new Map<string, { cuisine: string; count: number }>();
   for (const cuisine of restaurants.flatMap((restaurant) => restaurant.cuisines)) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { parsePhone } from '@/domain/phone';
 import { makeOptional } from '@/domain/schemas/common';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
 
@@ -49,7 +50,9 @@ const catalogRestaurantSchema = z
       (taxRate) => Number(taxRate.toFixed(TAX_RATE_DECIMAL_COUNT)) === taxRate,
       `must have at most ${TAX_RATE_DECIMAL_COUNT} decimals`,
     ),
-    phone: nameSchema,
+    phone: textSchema
+      .refine(parsePhone, 'must be a US phone number with its area code')
+      .overwrite((phone) => parsePhone(phone) ?? phone),
     photoUrl: photoUrlSchema,
     acceptingOrders: z.boolean().optional(),
     menu: menuSchema,

@@ -7,7 +7,13 @@ import { centsSchema, makeOptional } from '@/domain/schemas/common';
 export const MAX_PRICE_CENTS = 10_000_000;
 const MAX_URL_LENGTH = 1_000;
 
-export const textSchema = z.string().trim().normalize('NFC');
+/** One line of text: tabs, line breaks and no-break spaces become single spaces. */
+export const textSchema = z
+  .string()
+  .overwrite((text) => text.replace(/\s+/g, ' '))
+  .trim()
+  .normalize('NFC')
+  .regex(/^\P{Cc}*$/u, 'must not contain control characters');
 
 export const nameSchema = textSchema.min(1, 'must not be empty').max(MAX_NAME_LENGTH);
 

@@ -13,11 +13,13 @@ const restaurantLabelsSchema = z
   })
   .catch({ restaurants: [] })
   .transform(({ restaurants }) =>
-    restaurants.map(({ name, id }) => `${formatValue(name)} (id ${formatValue(id)})`),
+    restaurants.map(
+      ({ name, id }) => `${name ? formatValue(name) : 'Unnamed'} (id ${formatValue(id)})`,
+    ),
   );
 
 function formatValue(value: unknown): string {
-  const json = JSON.stringify(value) ?? 'undefined';
+  const json = JSON.stringify(value) ?? 'missing';
   return json.length > MAX_REPORTED_VALUE_LENGTH
     ? `${json.slice(0, MAX_REPORTED_VALUE_LENGTH)}…`
     : json;

@@ -8,7 +8,13 @@ function parseJson(text: string, filePath: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new Error(`${filePath} is not valid JSON. ${String(error)}`);
+    const cause = String(error)
+      .replace(/\s+/g, ' ')
+      .replace(
+        /position (\d+).*/,
+        (_, offset) => `line ${text.slice(0, offset).split('\n').length}`,
+      );
+    throw new Error(`${filePath} is not valid JSON. ${cause}`);
   }
 }
 

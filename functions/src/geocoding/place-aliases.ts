@@ -6,6 +6,7 @@ export const CITY_ALIASES = new Map([
   ['manhattan', { cityKey: 'newyork', state: 'NY' }],
   ['thebronx', { cityKey: 'bronx', state: 'NY' }],
   ['queens', { cityKey: 'foresthills', state: 'NY' }],
+  ['southboston', { cityKey: 'boston', state: 'MA' }],
   ['la', { cityKey: 'losangeles', state: 'CA' }],
   ['sf', { cityKey: 'sanfrancisco', state: 'CA' }],
   ['philly', { cityKey: 'philadelphia', state: 'PA' }],
