@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FoodCollage } from '@/components/location/food-collage';
 import { LocationSheet } from '@/components/location/location-sheet';
 import { Button } from '@/components/ui/button';
+import { Logo } from '@/components/ui/logo';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
@@ -31,6 +32,7 @@ export function LocationGateScreen() {
       >
         <FoodCollage />
         <View style={styles.section}>
+          <Logo />
           <Text role="heading" variant="display">
             {'Local takeout.\nNo hidden fees.'}
           </Text>

@@ -4,6 +4,8 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { ActiveOrderCard } from '@/components/orders/active-order-card';
+import { OrderAgainRow } from '@/components/orders/order-again-row';
 import { Block } from '@/components/ui/block';
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
@@ -30,7 +32,12 @@ export function RestaurantList({ discover }: { discover: DiscoverState }) {
   }, [filters]);
 
   const refreshControl = <PullToRefresh onRefresh={query.refetch} />;
-  const orderShortcuts = !hasActiveFilter(filters) && null;
+  const orderShortcuts = !hasActiveFilter(filters) && (
+    <>
+      <ActiveOrderCard />
+      <OrderAgainRow />
+    </>
+  );
 
   if (results.length === 0) {
     return (
