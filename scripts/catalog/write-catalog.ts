@@ -18,12 +18,15 @@ function writeRestaurant(firestore: Firestore, entry: CatalogRestaurant): Promis
 
   return firestore.runTransaction(async (transaction) => {
     const storedRestaurant = await transaction.get(restaurantReference);
-    const storedMenu = await transaction.get(menuReference);
-    const storedCategories = new Map(storedMenu.docs.map((stored) => [stored.id, stored.data()]));
+    // The restaurant's lock excludes other imports, so this list stays current. A query in the
+    // transaction would lock every restaurant's categories in the emulator.
+    const references = await menuReference.listDocuments();
+    const storedMenu = references.length > 0 ? await transaction.getAll(...references) : [];
+    const storedCategories = new Map(storedMenu.map((stored) => [stored.id, stored.data()]));
     const { restaurant, categories } = buildDocuments(entry, {
       isPaused: storedRestaurant.get('acceptingOrders') === false,
       // A malformed stored category has no flags to keep, and the import replaces it.
-      categories: storedMenu.docs.flatMap(
+      categories: storedMenu.flatMap(
         (stored) => menuCategorySchema.safeParse(stored.data()).data ?? [],
       ),
     });
@@ -33,7 +36,7 @@ function writeRestaurant(firestore: Firestore, entry: CatalogRestaurant): Promis
       (category) => !isDeepStrictEqual(storedCategories.get(category.id), category),
     );
     const categoryIds = new Set(categories.map((category) => category.id));
-    const removedCategories = storedMenu.docs.filter((stored) => !categoryIds.has(stored.id));
+    const removedCategories = storedMenu.filter((stored) => !categoryIds.has(stored.id));
     if (!isRestaurantChanged && changedCategories.length + removedCategories.length === 0) {
       return 'unchanged';
     }
