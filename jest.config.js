@@ -34,6 +34,13 @@ const defineNativeProject = (platform) => ({
   ...sharedOptions,
   displayName: platform,
   preset: `jest-expo/${platform}`,
+  // The preset's transform, plus React Compiler for the project's files, as in the app.
+  transform: {
+    '^(?!.*node_modules).*\\.tsx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+    ],
+  },
   resolver: '<rootDir>/test/screens/support/resolver.js',
   setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
   transformIgnorePatterns: [

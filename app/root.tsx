@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { OrderRequestRecovery } from '@/components/checkout/order-request-recovery';
 import { OrderUpdates } from '@/components/orders/order-updates';
 import { UiProvider } from '@/components/ui/ui-provider';
 import { FONT_ASSETS } from '@/constants/fonts';
@@ -30,6 +31,7 @@ interface RootProps {
 
 export function Root({ dependencies }: RootProps) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  if (!areFontsLoaded && !fontError) return null;
 
   return (
     <GestureHandlerRootView>
@@ -40,7 +42,8 @@ export function Root({ dependencies }: RootProps) {
             <DataProviders dependencies={dependencies}>
               <NavigationProvider>
                 <UiProvider>
-                  {(areFontsLoaded || fontError) && <RootNavigator />}
+                  <RootNavigator />
+                  <OrderRequestRecovery />
                   <OrderUpdates />
                 </UiProvider>
               </NavigationProvider>

@@ -6,7 +6,11 @@ const ACTION_TIMEOUT_MS = 40_000;
 
 /** Launches `CHROMIUM_PATH`, or the `chromium` on the PATH. */
 export function launchBrowser(): Promise<Browser> {
-  return chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') });
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    // Firestore probes a public host when it is offline. Tests stay on loopback.
+    args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost'],
+  });
 }
 
 /** Opens a page with a phone's size and safe areas, and with `APP_URL` as its base URL. */
