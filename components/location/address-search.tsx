@@ -1,12 +1,13 @@
 import magnifyIcon from '@iconify-icons/mdi/magnify';
 import markerIcon from '@iconify-icons/mdi/map-marker-outline';
 import { useFormik } from 'formik';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
+import { SectionHeader } from '@/components/ui/section-header';
 import { TextField } from '@/components/ui/text-field';
+import { SPACING } from '@/constants/tokens';
 import { MAX_LOCATION_QUERY_LENGTH } from '@/domain/limits';
 import type { GeocodeMatch } from '@/domain/schemas/geocoding';
 import { useAnnouncement } from '@/hooks/use-announcement';
@@ -58,10 +59,8 @@ export function AddressSearch({ onSelect }: { onSelect: (match: GeocodeMatch) =>
       />
       <Button label="Find restaurants" isLoading={lookup.isPending} onPress={form.submitForm} />
       {choices && (
-        <View>
-          <Text role="heading" variant="heading">
-            Which one?
-          </Text>
+        <View style={styles.choices}>
+          <SectionHeader title="Which one?" />
           {choices.map((match) => (
             <ListRow
               key={match.zip}
@@ -76,3 +75,7 @@ export function AddressSearch({ onSelect }: { onSelect: (match: GeocodeMatch) =>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  choices: { marginTop: SPACING.md },
+});

@@ -1,8 +1,8 @@
 import crosshairsIcon from '@iconify-icons/mdi/crosshairs-gps';
-import markerIcon from '@iconify-icons/mdi/map-marker-outline';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
+import { AddressRow } from '@/components/account/address-row';
 import { ListRow } from '@/components/ui/list-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
@@ -60,13 +60,7 @@ export function LocationSheet({ initialFailure, onClose }: LocationSheetProps) {
           onPress={requestPosition}
         />
         {addresses?.map((address) => (
-          <ListRow
-            key={address.id}
-            icon={markerIcon}
-            title={address.label}
-            subtitle={`${address.line1}, ${address.city}`}
-            onPress={() => selectPlace(address)}
-          />
+          <AddressRow key={address.id} address={address} onPress={() => selectPlace(address)} />
         ))}
       </View>
       <Text variant="caption" color="textSecondary">

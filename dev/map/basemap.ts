@@ -53,7 +53,6 @@ function createLabel(name: string, position: Leaflet.LatLng, color: string) {
 
 export function createBasemapLayer(basemap: Basemap, palette: typeof LIGHT_PALETTE) {
   const features = Leaflet.geoJSON(basemap, {
-    attribution: basemap.attribution,
     interactive: false,
     filter: ({ properties }) =>
       properties.layer !== 'place' || ['city', 'town'].includes(properties.class),
@@ -63,6 +62,7 @@ export function createBasemapLayer(basemap: Basemap, palette: typeof LIGHT_PALET
   });
   // The land covers the grid wherever the basemap has data.
   const land = Leaflet.rectangle(features.getBounds(), getFillStyle(palette.land));
+  land.on('add', () => land.bringToBack());
   return Leaflet.layerGroup([land, features]);
 }
 

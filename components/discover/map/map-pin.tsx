@@ -31,7 +31,7 @@ export function OriginDot() {
   const styles = useStyles();
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, styles.halo]}>
       <View style={[styles.circle, styles.origin]} />
     </View>
   );
@@ -53,5 +53,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   cluster: { minWidth: 42, height: 42, paddingHorizontal: SPACING.xs },
   selected: { minWidth: 52, height: 52, backgroundColor: colors.inverseSurface },
+  halo: { borderRadius: RADII.pill, backgroundColor: colors.pressed },
   origin: { minWidth: 18, height: 18, backgroundColor: colors.inverseSurface },
 }));

@@ -1,26 +1,25 @@
 import crosshairsIcon from '@iconify-icons/mdi/crosshairs-gps';
 import refreshIcon from '@iconify-icons/mdi/refresh';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { RADII, SPACING } from '@/constants/tokens';
 import { useDependencies } from '@/contexts/dependencies-context';
-import { calculateDistanceMi } from '@/domain/distance';
 import type { Coordinates } from '@/domain/schemas/common';
 import type { DiscoverState } from '@/hooks/use-discover';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { playHaptic } from '@/services/haptics';
-import type { MapMarker, MapViewHandle } from '@/types/map-view';
+import type { MapMarker } from '@/types/map-view';
 import { buildMarkers, getNextSelectedId } from '@/utils/map-markers';
-import { fitRegion, isInRegion, scaleRegion } from '@/utils/map-region';
+import { fitRegion, scaleRegion } from '@/utils/map-region';
 
 import { MapStatus } from './map-status';
 import { RestaurantPreview } from './restaurant-preview';
+import { useMapCamera } from './use-map-camera';
 
-const MIN_SEARCH_MOVE_MI = 0.25;
 const CLUSTER_ZOOM_FACTOR = 0.35;
 
 interface RestaurantMapProps {
@@ -30,28 +29,19 @@ interface RestaurantMapProps {
 
 export function RestaurantMap({ location, discover }: RestaurantMapProps) {
   const { MapView } = useDependencies();
-  const { results, mapCenter, setMapCenter } = discover;
-  const searchCenter = mapCenter ?? location;
+  const { results, filters, mapCenter, setMapCenter } = discover;
   const restaurants = results.map((result) => result.restaurant);
-  const mapRef = useRef<MapViewHandle>(null);
-  const [region, setRegion] = useState(() => fitRegion(searchCenter, restaurants));
+  const { mapRef, region, setRegion, showRegion, hasMoved } = useMapCamera(
+    mapCenter ?? location,
+    restaurants,
+    filters,
+  );
   const [selectedId, setSelectedId] = useState<string>();
   const [previewHeight, handlePreviewLayout] = useLayoutHeight();
   // The preview consumes Android's back action, so it must unmount under another screen.
   const isFocused = useIsFocused();
   const selectedResult = results.find(({ restaurant }) => restaurant.id === selectedId);
   const bottomInset = selectedResult ? previewHeight : 0;
-  const hasMoved = calculateDistanceMi(region, searchCenter) > MIN_SEARCH_MOVE_MI;
-
-  const revealResults = useEffectEvent(() => {
-    if (!hasMoved && !restaurants.some((restaurant) => isInRegion(restaurant, region))) {
-      mapRef.current?.showRegion(fitRegion(searchCenter, restaurants));
-    }
-  });
-  const nearestId = restaurants[0]?.id;
-  useEffect(() => {
-    if (nearestId) revealResults();
-  }, [nearestId]);
 
   function selectRestaurant(restaurantId: string | undefined) {
     Keyboard.dismiss();
@@ -64,13 +54,13 @@ export function RestaurantMap({ location, discover }: RestaurantMapProps) {
       selectRestaurant(getNextSelectedId(restaurants, marker));
     } else {
       const { lat, lng } = marker;
-      mapRef.current?.showRegion(scaleRegion({ ...region, lat, lng }, CLUSTER_ZOOM_FACTOR));
+      showRegion(scaleRegion({ ...region, lat, lng }, CLUSTER_ZOOM_FACTOR));
     }
   }
 
   function recenterMap() {
     setMapCenter(undefined);
-    mapRef.current?.showRegion(fitRegion(location, mapCenter ? [] : restaurants));
+    showRegion(fitRegion(location, mapCenter ? [] : restaurants));
   }
 
   return (
