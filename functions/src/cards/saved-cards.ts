@@ -1,3 +1,4 @@
+import { FieldValue } from 'firebase-admin/firestore';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
@@ -24,11 +25,13 @@ export async function updateSavedCards(
   const cardsRef = getCardsRef(firestore, userId);
 
   await firestore.runTransaction(async (transaction) => {
-    // Reading the profile serializes this transaction with deleteAccount.
     const profile = await transaction.get(firestore.doc(`users/${userId}`));
     if (!profile.exists) throw new HttpsError('permission-denied', `User ${userId} was deleted`);
 
-    const snapshot = await transaction.get(cardsRef);
+    // This write serializes the change with other card changes and with deleteAccount, so the
+    // query needs no range lock, which the emulator would extend to the cards of every diner.
+    transaction.update(profile.ref, { cardListVersion: FieldValue.increment(1) });
+    const snapshot = await cardsRef.get();
     const cards = snapshot.docs.map((card) => parseSnapshot(paymentMethodSchema, card));
     const nextCards = getNextCards(cards);
     const defaultCard = selectDefaultCard(nextCards, getNow());
