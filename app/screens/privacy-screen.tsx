@@ -28,7 +28,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
               icon={trashIcon}
               iconTone="error"
               title="Delete account"
-              subtitle="Erases your personal data. We keep past orders without your name, for accounting."
+              subtitle="Erase your personal data for good"
               onPress={() => setIsConfirmingDeletion(true)}
             />
           </Block>

@@ -1,5 +1,3 @@
-import briefcaseIcon from '@iconify-icons/mdi/briefcase-outline';
-import homeIcon from '@iconify-icons/mdi/home-outline';
 import markerIcon from '@iconify-icons/mdi/map-marker-outline';
 import { useState } from 'react';
 
@@ -10,13 +8,9 @@ import { TextButton } from '@/components/ui/text-button';
 import type { Address } from '@/domain/schemas/address';
 import { useAddresses } from '@/hooks/use-addresses';
 
+import { AddressRow } from './address-row';
 import { AddressSheet } from './address-sheet';
 import { QueryPlaceholder } from './query-placeholder';
-
-const ICONS_BY_LABEL = new Map([
-  ['home', homeIcon],
-  ['work', briefcaseIcon],
-]);
 
 export function AddressesBlock() {
   const addressesQuery = useAddresses();
@@ -40,11 +34,9 @@ export function AddressesBlock() {
         <ListRow icon={markerIcon} title="No saved addresses" subtitle="Add one for delivery" />
       )}
       {addresses?.map((address) => (
-        <ListRow
+        <AddressRow
           key={address.id}
-          icon={ICONS_BY_LABEL.get(address.label.toLowerCase()) ?? markerIcon}
-          title={address.label}
-          subtitle={[address.line1, address.line2, address.city].filter(Boolean).join(', ')}
+          address={address}
           onPress={() => setSelectedAddress(address)}
         />
       ))}

@@ -19,25 +19,28 @@ interface CardRowProps {
 export function CardRow({ card, now, onPress }: CardRowProps) {
   const title = formatCardName(card);
   const subtitle = formatCardExpiry(card, now);
-  const isExpired = isCardExpired(card, now);
-  const hasDefaultTag = card.isDefault && !isExpired;
+  const tag = getCardTag(card, now);
 
   return (
     <ListRow
       icon={creditCardIcon}
       title={title}
       subtitle={subtitle}
-      aria-label={`${title}, ${subtitle}${hasDefaultTag ? ', Default' : ''}`}
+      aria-label={[title, subtitle, tag?.label].filter(Boolean).join(', ')}
       onPress={onPress}
       trailing={
         <View style={styles.trailing}>
-          {isExpired && <Tag label="Expired" tone="error" />}
-          {hasDefaultTag && <Tag label="Default" tone="success" />}
+          {tag && <Tag {...tag} />}
           <Icon icon={dotsIcon} color="textSecondary" />
         </View>
       }
     />
   );
+}
+
+function getCardTag(card: PaymentMethod, now: Date) {
+  if (isCardExpired(card, now)) return { label: 'Expired', tone: 'error' } as const;
+  return card.isDefault ? ({ label: 'Default', tone: 'success' } as const) : undefined;
 }
 
 const styles = StyleSheet.create({

@@ -33,7 +33,7 @@ export function DeleteAccountSheet({ onDeleted, onClose }: DeleteAccountSheetPro
       isOpen
       icon={trashIcon}
       title="Delete your account?"
-      message="You’ll lose your profile, cards, addresses, chats and order history. This can’t be undone."
+      message="We’ll erase your profile, cards, addresses and chats, and keep past orders only anonymously, for accounting. This can’t be undone."
       confirmLabel="Delete my account"
       cancelLabel="Keep my account"
       isDestructive

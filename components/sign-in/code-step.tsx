@@ -76,7 +76,7 @@ export function CodeStep({ title, initialChallenge, onBack, onVerified, children
       description={
         <>
           We sent a {SIGN_IN_CODE_LENGTH}-digit code to <Text variant="bodyStrong">{email}</Text>.
-          It works for {SIGN_IN_CODE_LIFETIME_MINUTES} minutes.
+          It works for {SIGN_IN_CODE_LIFETIME_MINUTES}&nbsp;minutes.
         </>
       }
       onBack={onBack}

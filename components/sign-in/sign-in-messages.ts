@@ -32,7 +32,7 @@ export function describeSignInError(error: Error): string {
 function describeCodeFailure(failure: SignInCodeFailure): string {
   switch (failure.outcome) {
     case 'wrong_code':
-      return `That code isn’t right. You have ${formatCount(failure.remainingGuessCount, 'attempt')} left.`;
+      return `That code isn’t right. ${formatCount(failure.remainingGuessCount, 'attempt')} left.`;
     case 'expired':
       return 'That code no longer works. Send a new one.';
     case 'locked':

@@ -43,16 +43,19 @@ export function StepLayout({
     <Screen background="surface">
       <StackHeader onBack={onBack} />
       <ScreenScrollView>
-        <Animated.View entering={FadeIn.duration(DURATIONS_MS.medium)} style={styles.content}>
-          <View style={styles.introduction}>
+        <View style={styles.content}>
+          <Animated.View
+            entering={FadeIn.duration(DURATIONS_MS.medium)}
+            style={styles.introduction}
+          >
             <Illustration name={illustration} size={72} />
             <Text role="heading" variant="display">
               {title}
             </Text>
             <Text color="textSecondary">{description}</Text>
-          </View>
+          </Animated.View>
           {children}
-        </Animated.View>
+        </View>
       </ScreenScrollView>
     </Screen>
   );
