@@ -1,4 +1,5 @@
 import { skipToken, useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
+import type { InfiniteData } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import { useDependencies } from '@/contexts/dependencies-context';
@@ -104,7 +105,15 @@ export function useOrder(orderId: string | undefined) {
   );
 }
 
-/** Keeps `useOrder(order.id)` live. While `isInterrupted`, its data is the last known state. */
+function replaceOrder(history: InfiniteData<OrderPage>, newOrder: Order): InfiniteData<OrderPage> {
+  const pages = history.pages.map((page) => ({
+    ...page,
+    orders: page.orders.map((order) => (order.id === newOrder.id ? newOrder : order)),
+  }));
+  return { ...history, pages };
+}
+
+/** Keeps the cached copies of an order live. While `isInterrupted`, they are its last known state. */
 export function useOrderSync({ id, userId }: Order): { isInterrupted: boolean } {
   const { connection } = useDependencies();
   const queryClient = useQueryClient();
@@ -115,6 +124,9 @@ export function useOrderSync({ id, userId }: Order): { isInterrupted: boolean } 
       subscribeToOrder(connection, id, {
         onData(order) {
           queryClient.setQueryData(getOrderKey(userId, id), order);
+          queryClient.setQueryData<InfiniteData<OrderPage>>(getHistoryKey(userId), (history) =>
+            history && order ? replaceOrder(history, order) : undefined,
+          );
           setIsInterrupted(false);
         },
         onInterrupt: () => setIsInterrupted(true),

@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
+import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Block } from '@/components/ui/block';
@@ -22,7 +24,11 @@ export function OrderList() {
   const ordersInProgress = useOrdersInProgress();
   const pastOrders = history.data?.filter((order) => !isOrderActive(order, now)) ?? [];
 
-  const refreshControl = <PullToRefresh onRefresh={history.refetch} />;
+  // An order whose payment failed is never active, so no listener reports it.
+  const { refetch } = history;
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const refreshControl = <PullToRefresh onRefresh={refetch} />;
   const inProgressBlock = ordersInProgress.length > 0 && (
     <InProgressBlock orders={ordersInProgress} now={now} />
   );

@@ -5,6 +5,7 @@ import { Divider } from '@/components/ui/divider';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
 import type { Order } from '@/domain/schemas/order';
+import { useOrderSync } from '@/hooks/use-orders';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDateAndTotal, formatItemList } from '@/utils/format-order';
 
@@ -30,8 +31,14 @@ export function PastOrderRow({ order, now, hasDivider }: PastOrderRowProps) {
         {/* The key discards a reorder in progress when the list recycles this row. */}
         <ReorderButton key={order.id} order={order} />
       </View>
+      {order.refundStatus === 'pending' && <OrderListener order={order} />}
     </View>
   );
+}
+
+function OrderListener({ order }: { order: Order }) {
+  useOrderSync(order);
+  return null;
 }
 
 const useStyles = createThemedStyles((colors) => ({
