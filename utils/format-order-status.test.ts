@@ -56,7 +56,9 @@ test('an unconfirmed order states its acceptance deadline', () => {
 });
 
 test('an unconfirmed scheduled order says that it waits for the restaurant to open', () => {
-  expect(describeAfterMinutes(1, { scheduledFor: LUNCH_SLOT }).message).toContain('once it’s open');
+  expect(describeAfterMinutes(1, { scheduledFor: LUNCH_SLOT }).message).toContain(
+    'If it isn’t open yet, your order waits',
+  );
 });
 
 test('an order still active 24 hours after its estimate no longer says that it is ready', () => {

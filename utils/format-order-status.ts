@@ -47,7 +47,7 @@ function describeUnconfirmedOrder(order: Order, now: Date): OrderStatusDescripti
   return {
     ...describeEstimate(order, now, 'Not confirmed yet'),
     message: order.scheduledFor
-      ? `${name} confirms orders closer to the time, once it’s open.`
+      ? `${name} will confirm closer to the time. If it isn’t open yet, your order waits until it is.`
       : `Waiting for ${name} to confirm.`,
     footnote: `If it isn’t confirmed by ${deadline}, we’ll cancel it and refund you in full.`,
   };

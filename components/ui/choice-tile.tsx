@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
@@ -6,6 +7,9 @@ import { playHaptic } from '@/services/haptics';
 
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** Above this text scale, tiles take the width of their text and wrap onto more rows. */
+const MAX_EQUAL_WIDTH_FONT_SCALE = 1.15;
 
 interface ChoiceTileProps {
   title: string;
@@ -26,6 +30,7 @@ export function ChoiceTile({
   style,
 }: ChoiceTileProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
 
   function handlePress() {
     playHaptic('selection');
@@ -39,7 +44,13 @@ export function ChoiceTile({
       aria-checked={isSelected}
       isDisabled={isDisabled}
       onPress={handlePress}
-      style={[styles.tile, isSelected && styles.selected, isDisabled && styles.disabled, style]}
+      style={[
+        styles.tile,
+        fontScale > MAX_EQUAL_WIDTH_FONT_SCALE ? styles.textWidth : styles.equalWidth,
+        isSelected && styles.selected,
+        isDisabled && styles.disabled,
+        style,
+      ]}
     >
       <Text variant="smallStrong" color={isDisabled ? 'textSecondary' : 'text'} align="center">
         {title}
@@ -56,7 +67,6 @@ export function ChoiceTile({
 const useStyles = createThemedStyles((colors) => ({
   tile: {
     flexGrow: 1,
-    flexBasis: 0,
     justifyContent: 'center',
     minHeight: SIZES.field,
     paddingVertical: SPACING.sm,
@@ -65,6 +75,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADII.control,
     backgroundColor: colors.fill,
   },
+  equalWidth: { flexBasis: 0 },
+  textWidth: { maxWidth: '100%', paddingHorizontal: SPACING.sm },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   disabled: { borderStyle: 'dashed', borderColor: colors.divider, backgroundColor: colors.surface },
 }));

@@ -1,13 +1,13 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { BottomSheetScrollViewMethods } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SPACING } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
+import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { createThemedStyles } from '@/hooks/use-theme';
 
@@ -27,7 +27,6 @@ export interface SheetContentProps {
   footerReason?: string;
   /** Overrides the content's default horizontal padding and gap. */
   contentStyle?: StyleProp<ViewStyle>;
-  scrollRef?: Ref<BottomSheetScrollViewMethods>;
 }
 
 interface SheetFrameProps extends SheetContentProps {
@@ -36,6 +35,7 @@ interface SheetFrameProps extends SheetContentProps {
   overlay?: ReactNode;
   isSwipeEnabled: boolean;
   onRequestClose: () => void;
+  onScroll?: ScrollViewProps['onScroll'];
 }
 
 /** Lays out a pinned header, scrolling content and a pinned footer, and sizes the sheet to them. */
@@ -47,7 +47,7 @@ export function SheetFrame({
   footer,
   footerReason,
   contentStyle,
-  scrollRef,
+  onScroll,
   ...modalProps
 }: SheetFrameProps) {
   const styles = useStyles();
@@ -56,6 +56,7 @@ export function SheetFrame({
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
   const [footerHeight, handleFooterLayout] = useLayoutHeight();
   const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
+  const { scrollViewRef, contentRef, handleScrollViewLayout } = useFocusedInputScroll();
   const height = Math.ceil(headerHeight + contentHeight + footerHeight);
   const isOverflowing = height > useSafeAreaFrame().height - topInset;
   const paddingBottom = footer ? SPACING.xs : insets.bottom + SPACING.lg;
@@ -67,11 +68,19 @@ export function SheetFrame({
       <View role="dialog" aria-label={title} style={styles.dialog}>
         <View onLayout={handleHeaderLayout}>{header}</View>
         <BottomSheetScrollView
-          ref={scrollRef}
+          ref={scrollViewRef}
+          onLayout={handleScrollViewLayout}
+          onScroll={onScroll}
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={(_width: number, nextHeight: number) => setContentHeight(nextHeight)}
         >
-          <View style={[styles.content, { paddingBottom }, contentStyle]}>{children}</View>
+          <View
+            ref={contentRef}
+            collapsable={false}
+            style={[styles.content, { paddingBottom }, contentStyle]}
+          >
+            {children}
+          </View>
         </BottomSheetScrollView>
         <View onLayout={handleFooterLayout}>
           {Boolean(footer) && (

@@ -1,6 +1,6 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
@@ -11,7 +11,7 @@ import { DisableableView } from './disableable-view';
 import type { DisableableViewHandle } from './disableable-view';
 import { SheetBackdrop } from './sheet-backdrop';
 import { SheetBackground } from './sheet-background';
-import { IsInsideSheetContext } from './text-input';
+import { SheetPhaseContext } from './text-input';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.slow };
 
@@ -33,6 +33,7 @@ export function SheetModal({
   isSwipeEnabled,
   onRequestClose,
 }: SheetModalProps) {
+  const [hasOpened, setHasOpened] = useState(false);
   const modalRef = useRef<BottomSheetModal>(null);
   const contentRef = useRef<DisableableViewHandle>(null);
   // Null after unmounting, so that a sheet that is sliding out cannot close its successor.
@@ -85,10 +86,11 @@ export function SheetModal({
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={null}
+      onChange={() => setHasOpened(true)}
       onDismiss={() => closeHandlerRef.current?.()}
     >
       <DisableableView ref={contentRef}>
-        <IsInsideSheetContext value>{children}</IsInsideSheetContext>
+        <SheetPhaseContext value={hasOpened ? 'open' : 'opening'}>{children}</SheetPhaseContext>
       </DisableableView>
     </BottomSheetModal>
   );

@@ -8,7 +8,11 @@ import { ConfirmSheet } from './confirm-sheet';
 import { IconButton } from './icon-button';
 import { SheetFrame } from './sheet-frame';
 import type { SheetContentProps } from './sheet-frame';
+import { SheetTitleBar } from './sheet-title-bar';
 import { Text } from './text';
+
+/** The scroll offset at which a custom header no longer lies under the close button. */
+const TITLE_BAR_SCROLL_OFFSET = 130;
 
 interface SheetProps extends SheetContentProps {
   isOpen: boolean;
@@ -37,6 +41,7 @@ function OpenSheet({
   ...contentProps
 }: Omit<SheetProps, 'isOpen'>) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [hasTitleBar, setHasTitleBar] = useState(false);
 
   function requestClose() {
     if (isBusy) return;
@@ -76,9 +81,19 @@ function OpenSheet({
       <SheetFrame
         {...contentProps}
         header={!hasCustomHeader && header}
-        overlay={hasCustomHeader && closeButton}
+        overlay={
+          hasCustomHeader && (
+            <>
+              {hasTitleBar && <SheetTitleBar title={contentProps.title} />}
+              {closeButton}
+            </>
+          )
+        }
         isSwipeEnabled={!isBusy && !hasUnsavedInput}
         onRequestClose={requestClose}
+        onScroll={({ nativeEvent }) =>
+          setHasTitleBar(nativeEvent.contentOffset.y > TITLE_BAR_SCROLL_OFFSET)
+        }
       />
       <ConfirmSheet
         isOpen={isConfirmingDiscard}

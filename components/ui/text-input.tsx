@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, use } from 'react';
+import { createContext, use, useEffect, useImperativeHandle, useRef } from 'react';
 import type { ComponentType, Ref } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
@@ -7,22 +7,34 @@ import type { TextInputProps as NativeTextInputProps } from 'react-native';
 import { SIZES, TYPOGRAPHY } from '@/constants/tokens';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
-export const IsInsideSheetContext = createContext(false);
+/** Null outside a sheet. */
+export const SheetPhaseContext = createContext<'opening' | 'open' | null>(null);
 
 export interface TextInputProps extends NativeTextInputProps {
   ref?: Ref<NativeTextInput>;
 }
 
 /** The themed input without a frame. Inside a sheet, it lifts the sheet above the keyboard. */
-export function TextInput({ style, ...inputProps }: TextInputProps) {
+export function TextInput({ ref, autoFocus, style, ...inputProps }: TextInputProps) {
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const sheetPhase = use(SheetPhaseContext);
+  const inputRef = useRef<NativeTextInput>(null);
   const Input = (
-    use(IsInsideSheetContext) ? BottomSheetTextInput : NativeTextInput
+    sheetPhase ? BottomSheetTextInput : NativeTextInput
   ) as ComponentType<TextInputProps>;
+
+  useImperativeHandle(ref, () => inputRef.current as NativeTextInput, []);
+
+  // Focusing during the opening animation would move the sheet before it reaches its position.
+  useEffect(() => {
+    if (autoFocus && sheetPhase === 'open') inputRef.current?.focus();
+  }, [autoFocus, sheetPhase]);
 
   return (
     <Input
+      ref={inputRef}
+      autoFocus={autoFocus && !sheetPhase}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -2,19 +2,15 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { AccessibilityInfo } from 'react-native';
 
-import { createConsoleClient } from '@/dev/console/console-client';
 import { getDemoId } from '@/dev/demo/demo-id';
-import { getPorts } from '@/dev/ports';
-import { getUrls } from '@/dev/urls';
 import type { Order } from '@/domain/schemas/order';
 import { createAccount } from '@/test/support/accounts';
 import { buildCartLine, buildMenuItem } from '@/test/support/catalog-builders';
+import { devConsole } from '@/test/support/dev-servers';
 
 import { backend } from './support/backend';
 import { createDinerWithOrder, pressButton, updateOrder } from './support/orders';
 import { renderApp, setOnline } from './support/render-app';
-
-const consoleClient = createConsoleClient(getUrls(getPorts()).console);
 
 async function openOrder(overrides: Partial<Order> = {}) {
   const { account, order } = await createDinerWithOrder(overrides);
@@ -64,13 +60,13 @@ describe('curbside', () => {
   test('"I’m here" shows arrived and reaches the restaurant (acceptance check 7)', async () => {
     const restaurantId = getDemoId('Basil & Lime');
     const { order } = await openOrder({ restaurantId, mode: 'curbside', status: 'accepted' });
-    await consoleClient.setAutoAdvance({ userId: order.userId, isEnabled: false });
+    await devConsole.setAutoAdvance({ userId: order.userId, isEnabled: false });
 
     await pressButton('I’m here');
 
     expect(await findHeading('You’ve arrived')).toBeOnTheScreen();
     await waitFor(async () =>
-      expect(await consoleClient.listKitchenEvents(order.id)).toMatchObject([
+      expect(await devConsole.listKitchenEvents(order.id)).toMatchObject([
         { type: 'order.arrived', order: { vehicle: order.vehicle } },
       ]),
     );

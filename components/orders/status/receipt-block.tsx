@@ -1,14 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { LineDetails } from '@/components/cart/line-details';
+import { LineSummary } from '@/components/cart/line-summary';
 import { TotalsSummary } from '@/components/cart/totals-summary';
 import { Block } from '@/components/ui/block';
 import { Divider } from '@/components/ui/divider';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
 import type { Order } from '@/domain/schemas/order';
-import { calculateLineCents } from '@/domain/totals';
-import { formatMoney } from '@/utils/format-number';
 import { formatPaymentMethod } from '@/utils/format-order';
 import { formatDateTime } from '@/utils/format-time';
 
@@ -31,15 +29,7 @@ export function ReceiptBlock({ order, now }: ReceiptBlockProps) {
         {order.status === 'payment_failed' ? 'Order summary' : 'Receipt'}
       </Text>
       {order.lines.map((line, index) => (
-        <View key={index} style={styles.line}>
-          <View style={styles.lineLabels}>
-            <Text variant="smallStrong">{`${line.qty} × ${line.itemName}`}</Text>
-            <LineDetails line={line} />
-          </View>
-          <Text variant="small" isTabular>
-            {formatMoney(calculateLineCents(line))}
-          </Text>
-        </View>
+        <LineSummary key={index} line={line} />
       ))}
       <Divider spacing={0} />
       <TotalsSummary totals={order} />
@@ -53,6 +43,4 @@ export function ReceiptBlock({ order, now }: ReceiptBlockProps) {
 
 const styles = StyleSheet.create({
   block: { gap: SPACING.md },
-  line: { flexDirection: 'row', gap: SPACING.md },
-  lineLabels: { flex: 1 },
 });
