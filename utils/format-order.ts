@@ -56,9 +56,11 @@ export function listTimelineSteps({
     : [...reachedSteps, ...steps.filter((step) => !step.reachedAt)];
 }
 
-/** "2 × Beef Tacos, Churros". */
+/** "2 × Beef Tacos, Churros", with no-break spaces around "×". */
 export function formatItemList({ lines }: Order): string {
-  return lines.map(({ qty, itemName }) => (qty > 1 ? `${qty} × ${itemName}` : itemName)).join(', ');
+  return lines
+    .map(({ qty, itemName }) => (qty > 1 ? `${qty}\u00A0×\u00A0${itemName}` : itemName))
+    .join(', ');
 }
 
 /** "Jan 3 · $31.00", followed by the state of the refund for a cancelled order. */

@@ -45,7 +45,7 @@ export function OrderAgainRow() {
                 {formatItemList(order)}
               </Text>
             </View>
-            <ReorderButton order={order} />
+            <ReorderButton order={order} placement="card" />
           </View>
         ))}
       </ScrollView>
@@ -67,5 +67,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     borderRadius: RADII.photo,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
 }));

@@ -6,13 +6,18 @@ import type { Order } from '@/domain/schemas/order';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useReorder } from '@/hooks/use-reorder';
 
+const BUTTON_PROPS = {
+  bar: { variant: 'primary', size: 'large', icon: refreshIcon },
+  row: { variant: 'secondary', size: 'small', icon: refreshIcon },
+  card: { variant: 'secondary', size: 'small' },
+} as const;
+
 interface ReorderButtonProps {
   order: Order;
-  /** Renders the screen's main button in place of a row's small one. */
-  isMainAction?: boolean;
+  placement: keyof typeof BUTTON_PROPS;
 }
 
-export function ReorderButton({ order, isMainAction = false }: ReorderButtonProps) {
+export function ReorderButton({ order, placement }: ReorderButtonProps) {
   const isOnline = useIsOnline();
   const reorder = useReorder(order);
 
@@ -21,9 +26,7 @@ export function ReorderButton({ order, isMainAction = false }: ReorderButtonProp
       <Button
         label="Reorder"
         aria-label={`Reorder from ${order.restaurant.name}`}
-        icon={refreshIcon}
-        variant={isMainAction ? 'primary' : 'secondary'}
-        size={isMainAction ? 'large' : 'small'}
+        {...BUTTON_PROPS[placement]}
         isLoading={reorder.isLoading}
         isDisabled={!isOnline}
         onPress={reorder.startReorder}

@@ -42,11 +42,15 @@ export function TimelineSegment({ index, label, time, isReached }: TimelineSegme
       <View style={styles.track}>
         <Animated.View style={[styles.fill, fillStyle]} />
       </View>
-      <Text variant="captionStrong" color={isReached ? 'text' : 'textSecondary'}>
+      <Text
+        variant="captionStrong"
+        color={isReached ? 'text' : 'textSecondary'}
+        style={styles.label}
+      >
         {label}
       </Text>
       {time !== undefined && (
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" style={styles.label}>
           {time}
         </Text>
       )}
@@ -56,6 +60,7 @@ export function TimelineSegment({ index, label, time, isReached }: TimelineSegme
 
 const useStyles = createThemedStyles((colors) => ({
   segment: { flexGrow: 1 },
+  label: { letterSpacing: -0.25 },
   track: {
     height: 6,
     marginRight: 6,

@@ -48,7 +48,7 @@ export function Banner({ title, message, tone = 'warning', icon, action, style }
           )}
           {message}
         </Text>
-        {action && <TextButton {...action} color={foreground} />}
+        {action && <TextButton {...action} color={foreground} style={styles.action} />}
       </View>
     </View>
   );
@@ -68,6 +68,10 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: SPACING.md,
+    rowGap: SPACING.sm,
+    paddingVertical: SPACING.md,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: '55%', paddingVertical: SPACING.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
+  // The touch target extends into the padding, so it adds no height.
+  action: { marginVertical: -SPACING.md },
 });

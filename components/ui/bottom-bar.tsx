@@ -55,5 +55,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: SPACING.lg,
     backgroundColor: colors.surface,
   },
-  shadow: { boxShadow: SHADOWS.bar },
+  // The line marks the edge in the dark theme, where the shadow is invisible.
+  shadow: { boxShadow: `0 -1px 0 ${colors.fill}, ${SHADOWS.bar}` },
 }));

@@ -29,7 +29,7 @@ export function PastOrderRow({ order, now, hasDivider }: PastOrderRowProps) {
           {formatItemList(order)}
         </Text>
         {/* The key discards a reorder in progress when the list recycles this row. */}
-        <ReorderButton key={order.id} order={order} />
+        <ReorderButton key={order.id} order={order} placement="row" />
       </View>
       {order.refundStatus === 'pending' && <OrderListener order={order} />}
     </View>

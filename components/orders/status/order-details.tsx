@@ -44,7 +44,7 @@ export function OrderDetails({ order, isJustPlaced }: OrderDetailsProps) {
       )}
       {!isActive && (
         <BottomBar>
-          <ReorderButton order={order} isMainAction />
+          <ReorderButton order={order} placement="bar" />
         </BottomBar>
       )}
     </>

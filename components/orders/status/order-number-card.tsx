@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Illustration } from '@/components/ui/illustration';
 import { Text } from '@/components/ui/text';
@@ -9,8 +9,12 @@ import { createThemedStyles } from '@/hooks/use-theme';
 import { formatCount } from '@/utils/format-number';
 import { formatShortName } from '@/utils/format-order';
 
+/** On a narrower screen, or with larger text, the number needs the illustration's room. */
+const MIN_ILLUSTRATED_WIDTH = 350;
+
 export function OrderNumberCard({ order }: { order: Order }) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const details = [
     formatShortName(order.diner.name),
     formatCount(countItems(order.lines), 'item'),
@@ -37,7 +41,7 @@ export function OrderNumberCard({ order }: { order: Order }) {
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      <Illustration name="takeout-box" size={64} />
+      {width / fontScale >= MIN_ILLUSTRATED_WIDTH && <Illustration name="takeout-box" size={64} />}
     </View>
   );
 }
