@@ -1,9 +1,10 @@
 import '@expo/metro-runtime';
+import './browser.css';
 
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { browserLocalPersistence } from 'firebase/auth';
-import { TextInput } from 'react-native';
+import { Dimensions, TextInput } from 'react-native';
 
 import { Root } from '@/app/root';
 import type { AppDependencies } from '@/types/dependencies';
@@ -15,6 +16,12 @@ import { createNotificationRecorder } from './stand-ins/notification-recorder';
 
 // The bottom sheet calls currentlyFocusedInput, which react-native-web names currentlyFocusedField.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// react-native-web reports a fontScale of 1. The screenshots enlarge text with text-size-adjust.
+Dimensions.addEventListener('change', (dimensions) => {
+  const textSize = document.documentElement.style.getPropertyValue('text-size-adjust') || '100%';
+  dimensions.window.fontScale = parseFloat(textSize) / 100;
+});
 
 const { hostname } = window.location;
 const ports = getPorts(Constants.expoConfig?.extra?.portOffset);
