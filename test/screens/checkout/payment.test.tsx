@@ -1,0 +1,247 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+
+import { googlePayStandIn } from '@/dev/stand-ins/google-pay';
+import { DECLINED_CARD_NUMBER, TIMEOUT_CARD_NUMBER } from '@/test/fakes/test-cards';
+import { waitUntil } from '@/test/support/wait-until';
+
+import { backend } from '../support/backend';
+import { dropResponse, interceptCalls, listRequests, restoreCalls } from '../support/network';
+import { createScenario } from './scenario';
+import type { Scenario } from './scenario';
+import { fillFields, findOrderStatus, openCheckout, pressButton, selectRadio } from './steps';
+
+const EXPIRY_YEAR = new Date().getFullYear() + 3;
+const MASTERCARD_FIELDS = {
+  'Card number': '5555-5555-5555-4444',
+  'Expiry date': `08/${EXPIRY_YEAR}`,
+  'Security code': '123',
+};
+const MASTERCARD_NUMBER_PATTERN = /5555.?5555.?5555.?4444/;
+
+function getCardsReference({ account }: Scenario) {
+  return backend.firestore.collection(`users/${account.id}/paymentMethods`);
+}
+
+async function listSavedCards(scenario: Scenario) {
+  return (await getCardsReference(scenario).get()).docs.map((document) => document.data());
+}
+
+async function openAddCardSheet() {
+  const scenario = await createScenario({ cards: [] });
+  await openCheckout(scenario);
+  await pressButton('Add a card to pay');
+  return scenario;
+}
+
+function waitForReversal({ listOrders }: Scenario) {
+  return waitUntil(async () =>
+    (await listOrders()).find((order) => order.refundStatus === 'refunded'),
+  );
+}
+
+describe('saved cards', () => {
+  test('charges the default card the shown total with one tap', async () => {
+    const scenario = await createScenario({
+      cards: [{ cardNumber: DECLINED_CARD_NUMBER, isDefault: false }, {}],
+    });
+    await openCheckout(scenario);
+
+    await pressButton('Place order, $21.80');
+
+    await findOrderStatus();
+    expect(await scenario.listChargedCents()).toEqual([2180]);
+  });
+
+  test('shows a toast and sends nothing to the restaurant on a decline (acceptance check 8)', async () => {
+    const scenario = await createScenario({ cards: [{ cardNumber: DECLINED_CARD_NUMBER }] });
+    await openCheckout(scenario);
+
+    await pressButton(/^Place order/);
+
+    expect(await screen.findByText(/Your card was declined/)).toBeOnTheScreen();
+    expect(await waitForReversal(scenario)).toMatchObject({ status: 'payment_failed' });
+    expect(scenario.listEvents()).toEqual([]);
+  });
+
+  test('keeps every choice after a decline, and places one order with another card', async () => {
+    const scenario = await createScenario({
+      restaurant: { curbside: true },
+      cards: [{ cardNumber: DECLINED_CARD_NUMBER }, { isDefault: false }],
+    });
+    await openCheckout(scenario);
+    await selectRadio(/^Curbside/);
+    await fillFields({ Make: 'Subaru', Color: 'Blue' });
+    await selectRadio(/^Order ahead/);
+    await selectRadio(/^6:15 PM/);
+    await pressButton(/^Pick up at 6:15 PM/);
+    await selectRadio(/^15%/);
+    await pressButton(/^Place order/);
+    await screen.findByText(/Your card was declined/);
+
+    await pressButton('Change payment method');
+    await selectRadio(/4242/);
+    await pressButton('Place order, $24.80');
+
+    const { order } = await waitUntil(() => scenario.listEvents()[0]);
+    expect(order).toMatchObject({
+      vehicle: { make: 'Subaru', colour: 'Blue' },
+      scheduledFor: expect.stringContaining(':15:00'),
+      tipCents: 300,
+    });
+    expect(await scenario.listChargedCents()).toEqual([2480]);
+  });
+
+  test('says that any charge will be reversed when the gateway never responds', async () => {
+    const scenario = await createScenario({ cards: [{ cardNumber: TIMEOUT_CARD_NUMBER }] });
+    await openCheckout(scenario);
+
+    await pressButton(/^Place order/);
+
+    expect(await screen.findByText(/Any charge will be reversed/)).toBeOnTheScreen();
+    await waitForReversal(scenario);
+    expect(await scenario.listChargedCents()).toEqual([]);
+  });
+
+  test('does not offer an expired card', async () => {
+    await openCheckout(await createScenario({ cards: [{ expYear: 2020 }] }));
+
+    await pressButton('Choose how to pay');
+
+    expect(await screen.findByRole('radio', { name: /Expired 08\/20/ })).toBeDisabled();
+  });
+
+  test('does not substitute another card for a chosen card that was removed', async () => {
+    const scenario = await createScenario({
+      cards: [{}, { id: 'second-card', cardNumber: DECLINED_CARD_NUMBER, isDefault: false }],
+    });
+    await openCheckout(scenario);
+    await pressButton('Change payment method');
+    await selectRadio(/0002/);
+    await getCardsReference(scenario).doc('second-card').delete();
+
+    await pressButton(/^Place order/);
+
+    expect(await screen.findByText(/no longer on your account/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Choose how to pay' })).toBeEnabled();
+  });
+});
+
+describe('a new card', () => {
+  test.each([`8/${EXPIRY_YEAR % 100}`, `08/${EXPIRY_YEAR}`, `08${EXPIRY_YEAR % 100}`])(
+    'is saved and selected with the expiry typed as %s',
+    async (expiry) => {
+      const scenario = await openAddCardSheet();
+
+      await fillFields({ ...MASTERCARD_FIELDS, 'Expiry date': '' });
+      await userEvent.type(screen.getByLabelText('Expiry date'), expiry);
+      await pressButton('Save card');
+
+      expect(await screen.findByText('Mastercard ···· 4444')).toBeOnTheScreen();
+      expect(await listSavedCards(scenario)).toMatchObject([{ expMonth: 8, expYear: EXPIRY_YEAR }]);
+    },
+  );
+
+  test('shows the brand and groups the digits as that brand does', async () => {
+    await openAddCardSheet();
+
+    await fillFields({ 'Card number': '378282246310005' });
+
+    expect(screen.getByText('American Express')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Card number')).toHaveDisplayValue('3782 822463 10005');
+  });
+
+  test('shows each error beside its field and sends nothing', async () => {
+    await openAddCardSheet();
+
+    await fillFields({ 'Card number': '4242424242424241', 'Expiry date': '01/20' });
+    await pressButton('Save card');
+
+    expect(await screen.findByText('Enter the 3-digit code')).toBeOnTheScreen();
+    expect(screen.getByText(/Check the card number/)).toBeOnTheScreen();
+    expect(screen.getByText('This card has expired')).toBeOnTheScreen();
+    expect(listRequests('tokens')).toEqual([]);
+  });
+
+  test('is saved once when the save is retried after a lost response', async () => {
+    const scenario = await openAddCardSheet();
+    await fillFields(MASTERCARD_FIELDS);
+    interceptCalls('addCard', dropResponse);
+    await pressButton('Save card');
+    await screen.findByText(/We couldn’t save this card/);
+
+    restoreCalls('addCard');
+    await pressButton('Save card');
+
+    await waitFor(() => expect(screen.queryByLabelText('Card number')).not.toBeOnTheScreen());
+    expect(await listSavedCards(scenario)).toHaveLength(1);
+  });
+
+  test('has its number sent to the gateway, and to no function, document, log or storage', async () => {
+    const logSpies = (['log', 'info', 'warn', 'debug'] as const).map((level) =>
+      jest.spyOn(console, level),
+    );
+    const scenario = await openAddCardSheet();
+
+    await fillFields(MASTERCARD_FIELDS);
+    await pressButton('Save card');
+    await pressButton(/^Place order/);
+    await findOrderStatus();
+
+    const containsNumber = (value: unknown) =>
+      MASTERCARD_NUMBER_PATTERN.test(JSON.stringify(value));
+    expect(listRequests().filter(containsNumber)).toMatchObject([
+      { url: expect.stringMatching(/\/tokens$/) },
+    ]);
+    const retainedData = [
+      await listSavedCards(scenario),
+      await scenario.listOrders(),
+      jest.mocked(AsyncStorage.setItem).mock.calls,
+      ...logSpies.map((spy) => spy.mock.calls),
+    ];
+    expect(retainedData.filter(containsNumber)).toEqual([]);
+  });
+});
+
+describe('Google Pay', () => {
+  async function openGooglePayCheckout() {
+    const scenario = await createScenario({ cards: [] });
+    await openCheckout(scenario, { googlePay: googlePayStandIn });
+    return scenario;
+  }
+
+  test('is not offered on a device that cannot pay', async () => {
+    await openCheckout(await createScenario());
+
+    await pressButton('Change payment method');
+
+    expect(await screen.findByRole('radio', { name: /4242/ })).toBeChecked();
+    expect(screen.queryByText('Google Pay')).not.toBeOnTheScreen();
+  });
+
+  test('charges the total that its sheet shows', async () => {
+    const scenario = await openGooglePayCheckout();
+
+    await pressButton('Order with Google Pay');
+    await screen.findByText('Pay Takewell $21.80');
+    await pressButton('Test card that is approved');
+
+    await findOrderStatus();
+    expect(await scenario.listChargedCents()).toEqual([2180]);
+  });
+
+  test('opens its sheet again with the new total after a price change', async () => {
+    const scenario = await openGooglePayCheckout();
+    await scenario.updateItem({ priceCents: 1100 });
+    await pressButton('Order with Google Pay');
+    await pressButton('Test card that is approved');
+
+    const priceSheet = within(await screen.findByLabelText('A price has changed'));
+    await userEvent.press(await priceSheet.findByRole('button', { name: 'Order with Google Pay' }));
+    await screen.findByText('Pay Takewell $23.98');
+    await pressButton('Test card that is approved');
+
+    await findOrderStatus();
+    expect(await scenario.listChargedCents()).toEqual([2398]);
+  });
+});
