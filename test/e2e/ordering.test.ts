@@ -15,6 +15,7 @@ import {
   pressButton,
   selectRadio,
   signInWithPassword,
+  startTapCounter,
 } from './support/steps';
 
 const backend = connectAdmin(DEV_PROJECT_ID);
@@ -40,16 +41,6 @@ function waitForKitchenOrder(uid: string) {
 /** A timeline step has a time once it is reached. */
 function waitForStep(page: Page, label: string) {
   return page.getByRole('listitem', { name: new RegExp(`^${label}, \\d`) }).waitFor();
-}
-
-/** Returns a function that reports the number of taps on `page` since this call. */
-async function startTapCounter(page: Page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { tapCount: 0 };
-    document.addEventListener('pointerup', () => state.tapCount++, { capture: true });
-    return state;
-  });
-  return async () => (await counter.jsonValue()).tapCount;
 }
 
 test('takes a guest from a ZIP code to a completed pickup order', async () => {

@@ -42,3 +42,13 @@ export async function addDish(
   await selectRadio(page, new RegExp(`^${requiredOptionName}`));
   await pressButton(page, /^Add, \$/);
 }
+
+/** Returns a function that reports the number of taps on `page` since this call. */
+export async function startTapCounter(page: Page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    document.addEventListener('pointerup', () => state.tapCount++, { capture: true });
+    return state;
+  });
+  return async () => (await counter.jsonValue()).tapCount;
+}

@@ -1,3 +1,5 @@
+import { posix } from 'node:path';
+
 const sendRequest = globalThis.fetch;
 
 type CallInterceptor = (sendCall: () => Promise<Response>) => Promise<Response>;
@@ -5,13 +7,15 @@ type CallInterceptor = (sendCall: () => Promise<Response>) => Promise<Response>;
 const interceptorsByName = new Map<string, CallInterceptor>();
 let requests: { url: string; body: string }[] = [];
 
+const getCallName = (url: string) => posix.basename(new URL(url).pathname);
+
 beforeEach(() => {
   interceptorsByName.clear();
   requests = [];
   jest.spyOn(globalThis, 'fetch').mockImplementation((input, init) => {
     const url = String(input);
     const sendCall = () => sendRequest(input, init);
-    const interceptor = interceptorsByName.get(url.slice(url.lastIndexOf('/') + 1));
+    const interceptor = interceptorsByName.get(getCallName(url));
     requests.push({ url, body: String(init?.body) });
     return interceptor ? interceptor(sendCall) : sendCall();
   });
@@ -28,7 +32,7 @@ export function restoreCalls(name: string) {
 
 /** Returns every request of this test, or those whose last path segment is `name`. */
 export function listRequests(name?: string) {
-  return requests.filter(({ url }) => name === undefined || url.endsWith(`/${name}`));
+  return requests.filter(({ url }) => name === undefined || getCallName(url) === name);
 }
 
 export const dropRequest: CallInterceptor = () =>
