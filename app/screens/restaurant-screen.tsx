@@ -5,7 +5,6 @@ import { RestaurantView } from '@/components/menu/restaurant-view';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackHeader } from '@/components/ui/stack-header';
-import { useCart } from '@/contexts/cart-context';
 import { useMenu } from '@/hooks/use-menu';
 import { useRestaurant } from '@/hooks/use-restaurants';
 import type { RootScreenProps } from '@/types/routes';
@@ -14,7 +13,6 @@ export function RestaurantScreen({ route }: RootScreenProps<'Restaurant'>) {
   const { restaurantId } = route.params;
   const restaurantQuery = useRestaurant(restaurantId);
   const menuQuery = useMenu(restaurantId);
-  const cart = useCart();
 
   if (!restaurantQuery.data) {
     return (
@@ -37,7 +35,7 @@ export function RestaurantScreen({ route }: RootScreenProps<'Restaurant'>) {
         menuQuery={menuQuery}
         onRefresh={() => Promise.all([restaurantQuery.refetch(), menuQuery.refetch()])}
       />
-      {cart?.restaurant.id === restaurantId && <CartBar cart={cart} />}
+      <CartBar restaurantId={restaurantId} />
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { Button } from '@/components/ui/button';
 import { DURATIONS_MS, SPACING } from '@/constants/tokens';
+import { useCart } from '@/contexts/cart-context';
 import { countItems } from '@/domain/cart';
 import { useCheckedCart } from '@/hooks/use-checked-cart';
 import type { Cart } from '@/services/cart-store';
@@ -16,7 +17,13 @@ import { CheckoutButton } from './checkout-button';
 /** On a narrower screen, the two buttons fit one row only without the icon. */
 const MIN_WIDTH_FOR_ICON = 360;
 
-export function CartBar({ cart }: { cart: Cart }) {
+/** Renders nothing unless the cart holds lines from `restaurantId`. */
+export function CartBar({ restaurantId }: { restaurantId: string }) {
+  const cart = useCart();
+  return cart?.restaurant.id === restaurantId ? <VisibleCartBar cart={cart} /> : null;
+}
+
+function VisibleCartBar({ cart }: { cart: Cart }) {
   const navigation = useNavigation();
   const checkedCart = useCheckedCart(cart);
   const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
