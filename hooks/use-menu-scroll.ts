@@ -8,9 +8,10 @@ import {
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { SPACING } from '@/constants/tokens';
+import type { MenuCategory } from '@/domain/schemas/menu';
 import { playHaptic } from '@/services/haptics';
 import { listMenuRows } from '@/utils/menu-rows';
-import type { MenuRow, MenuSection } from '@/utils/menu-rows';
+import type { MenuRow } from '@/utils/menu-rows';
 
 /** A category becomes active when its heading is within this distance of the pinned header. */
 const ACTIVATION_DISTANCE = 48;
@@ -28,7 +29,7 @@ interface MenuScrollLayout {
 }
 
 /** Keeps the header and the active category in step with the menu's scroll offset. */
-export function useMenuScroll(sections: MenuSection[], layout: MenuScrollLayout) {
+export function useMenuScroll(categories: MenuCategory[], layout: MenuScrollLayout) {
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const selectionRef = useRef({ index: -1, isScrolling: false });
   const scrollOffset = useSharedValue(0);
@@ -37,16 +38,16 @@ export function useMenuScroll(sections: MenuSection[], layout: MenuScrollLayout)
   const [isCollapsed, setIsCollapsed] = useState(false);
   const [isBarPinned, setIsBarPinned] = useState(false);
 
-  const rows = listMenuRows(sections);
-  const headerRowIndexes = sections.map(({ headerRow }) => rows.indexOf(headerRow));
+  const rows = listMenuRows(categories);
+  const headerRowIndexes = rows.flatMap(({ type }, index) => (type === 'header' ? [index] : []));
 
-  function findTopSectionIndex(list: FlashListRef<MenuRow>, offset: number): number {
+  function findTopCategoryIndex(list: FlashListRef<MenuRow>, offset: number): number {
     const threshold =
       offset + layout.pinnedHeight + ACTIVATION_DISTANCE - list.getFirstItemOffset();
     const nextIndex = headerRowIndexes.findIndex(
       (rowIndex) => (list.getLayout(rowIndex)?.y ?? Infinity) > threshold,
     );
-    return nextIndex === -1 ? sections.length - 1 : Math.max(nextIndex - 1, 0);
+    return nextIndex === -1 ? categories.length - 1 : Math.max(nextIndex - 1, 0);
   }
 
   function applyOffset(offset: number, isAtEnd: boolean) {
@@ -55,9 +56,9 @@ export function useMenuScroll(sections: MenuSection[], layout: MenuScrollLayout)
 
     const selection = selectionRef.current;
     if (!listRef.current || selection.isScrolling) return;
-    const topIndex = findTopSectionIndex(listRef.current, offset);
+    const topIndex = findTopCategoryIndex(listRef.current, offset);
     // The last categories can be too short to reach the header.
-    const endIndex = selection.index >= topIndex ? selection.index : sections.length - 1;
+    const endIndex = selection.index >= topIndex ? selection.index : categories.length - 1;
     setActiveIndex(isAtEnd ? endIndex : topIndex);
   }
 
@@ -73,7 +74,7 @@ export function useMenuScroll(sections: MenuSection[], layout: MenuScrollLayout)
     },
   );
 
-  async function scrollToSection(index: number) {
+  async function scrollToCategory(index: number) {
     const selection = { index, isScrolling: true };
     selectionRef.current = selection;
     playHaptic('selection');
@@ -94,6 +95,6 @@ export function useMenuScroll(sections: MenuSection[], layout: MenuScrollLayout)
     isCollapsed,
     isBarPinned,
     handleScroll,
-    scrollToSection,
+    scrollToCategory,
   };
 }

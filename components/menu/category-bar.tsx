@@ -5,19 +5,19 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip } from '@/components/ui/chip';
 import { SPACING } from '@/constants/tokens';
-import type { MenuSection } from '@/utils/menu-rows';
+import type { MenuCategory } from '@/domain/schemas/menu';
 
-/** Keeps part of the previous chip visible to the left of the active one. */
-const ACTIVE_CHIP_INSET = 64;
+/** Keeps the previous chip visible to the left of the active one. */
+const ACTIVE_CHIP_INSET = 120;
 
 interface CategoryBarProps {
-  sections: MenuSection[];
+  categories: MenuCategory[];
   activeIndex: number;
   onSelect: (index: number) => void;
 }
 
 /** A row of category tabs that keeps the active one in view. */
-export function CategoryBar({ sections, activeIndex, onSelect }: CategoryBarProps) {
+export function CategoryBar({ categories, activeIndex, onSelect }: CategoryBarProps) {
   const scrollRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
   const [chipOffsets, setChipOffsets] = useState<Record<number, number>>({});
@@ -39,7 +39,7 @@ export function CategoryBar({ sections, activeIndex, onSelect }: CategoryBarProp
       scrollsToTop={false}
     >
       <View role="tablist" aria-label="Menu categories" style={styles.chips}>
-        {sections.map(({ id, name }, index) => (
+        {categories.map(({ id, name }, index) => (
           <Chip
             key={id}
             role="tab"

@@ -122,7 +122,7 @@ export function ItemSheet({
       <TextField
         label="Special instructions"
         placeholder="Sauce on the side, extra napkins…"
-        hint={`Have an allergy? Call the restaurant at ${formatPhone(restaurantPhone)} before you order.`}
+        hint={`Have an allergy? Call ${formatPhone(restaurantPhone)} before you order.`}
         value={note}
         onChangeText={setNote}
         maxLength={MAX_NOTE_LENGTH}

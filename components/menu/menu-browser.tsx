@@ -3,11 +3,11 @@ import { View } from 'react-native';
 
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { RADII, SPACING } from '@/constants/tokens';
+import type { MenuCategory } from '@/domain/schemas/menu';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { useMenuScroll } from '@/hooks/use-menu-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
-import type { MenuSection } from '@/utils/menu-rows';
 
 import { CategoryBar } from './category-bar';
 import { CoverPhoto, useCoverHeight } from './cover-photo';
@@ -19,8 +19,8 @@ const BAR_TOP_PADDING = SPACING.md;
 
 interface MenuBrowserProps {
   restaurant: Restaurant;
-  sections: MenuSection[];
-  /** Shown while `sections` is empty. */
+  categories: MenuCategory[];
+  /** Shown while `categories` is empty. */
   placeholder: ReactElement;
   /** True while the search overlay covers this view. */
   isCovered: boolean;
@@ -31,7 +31,7 @@ interface MenuBrowserProps {
 /** The photo, the summary and the full menu, under a header that collapses as they scroll. */
 export function MenuBrowser({
   restaurant,
-  sections,
+  categories,
   placeholder,
   isCovered,
   onSearch,
@@ -51,16 +51,16 @@ export function MenuBrowser({
     isCollapsed,
     isBarPinned,
     handleScroll,
-    scrollToSection,
-  } = useMenuScroll(sections, {
+    scrollToCategory,
+  } = useMenuScroll(categories, {
     collapseOffset,
     pinOffset: collapseOffset + summaryHeight + BAR_TOP_PADDING,
     pinnedHeight: toolbarHeight + barHeight,
   });
 
-  const hasMenu = sections.length > 0;
+  const hasMenu = categories.length > 0;
   const categoryBar = hasMenu && (
-    <CategoryBar sections={sections} activeIndex={activeIndex} onSelect={scrollToSection} />
+    <CategoryBar categories={categories} activeIndex={activeIndex} onSelect={scrollToCategory} />
   );
 
   const listHeader = (

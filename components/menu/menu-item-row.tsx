@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Photo } from '@/components/ui/photo';
 import { Tag } from '@/components/ui/tag';
@@ -11,7 +11,6 @@ import { isItemAvailable } from '@/domain/options';
 import type { MenuItem } from '@/domain/schemas/menu';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { usePhoto } from '@/hooks/use-photo';
-import { createThemedStyles } from '@/hooks/use-theme';
 import { formatMoney } from '@/utils/format-number';
 
 import { AddButton } from './add-button';
@@ -21,7 +20,6 @@ export const ITEM_PHOTO_SIZE = 100;
 
 /** Memoized, so that a list update renders only the rows whose item changed. */
 export const MenuItemRow = memo(function MenuItemRow({ item }: { item: MenuItem }) {
-  const styles = useStyles();
   const { restaurantId, openItem, addItem } = useMenuActions();
   const quantityInCart = useItemQuantity(restaurantId, item.id);
   const isOnline = useIsOnline();
@@ -40,7 +38,7 @@ export const MenuItemRow = memo(function MenuItemRow({ item }: { item: MenuItem 
   ];
 
   return (
-    <View style={styles.row}>
+    <View>
       <Touchable
         aria-label={labelParts.filter(Boolean).join(', ')}
         accessibilityHint={item.description}
@@ -79,8 +77,7 @@ export const MenuItemRow = memo(function MenuItemRow({ item }: { item: MenuItem 
   );
 });
 
-const useStyles = createThemedStyles((colors) => ({
-  row: { backgroundColor: colors.surface },
+const styles = StyleSheet.create({
   content: {
     flexDirection: 'row',
     gap: SPACING.md,
@@ -98,4 +95,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   soldOutPhoto: { opacity: 0.45, filter: 'grayscale(1)' },
   addButton: { position: 'absolute', right: 10, bottom: 6 },
-}));
+});

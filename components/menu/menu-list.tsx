@@ -27,10 +27,22 @@ export function MenuList({ isHeaderAttached = false, ...listProps }: MenuListPro
   const paddingBottom = useBottomInset();
 
   function renderRow({ item: row, index }: { item: MenuRow; index: number }) {
-    if (row.type === 'item') return <MenuItemRow item={row.item} />;
-    if (row.type === 'footer') return <View style={styles.footer} />;
+    if (row.type === 'item') {
+      return (
+        <View style={[styles.surface, row.isLastInCategory && styles.blockEnd]}>
+          <MenuItemRow item={row.item} />
+          <View style={styles.inset}>{!row.isLastInCategory && <Divider spacing={0} />}</View>
+        </View>
+      );
+    }
     return (
-      <View style={[styles.surface, !(isHeaderAttached && index === 0) && styles.header]}>
+      <View
+        style={[
+          styles.surface,
+          styles.inset,
+          (index > 0 || !isHeaderAttached) && styles.blockStart,
+        ]}
+      >
         <Text role="heading" variant="title">
           {row.categoryName}
         </Text>
@@ -44,41 +56,25 @@ export function MenuList({ isHeaderAttached = false, ...listProps }: MenuListPro
       renderItem={renderRow}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      ItemSeparatorComponent={RowSeparator}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom }}
     />
   );
 }
 
-function RowSeparator({
-  leadingItem,
-  trailingItem,
-}: Record<'leadingItem' | 'trailingItem', MenuRow>) {
-  const styles = useStyles();
-  if (leadingItem.type !== 'item' || trailingItem.type !== 'item') return null;
-  return (
-    <View style={styles.surface}>
-      <Divider spacing={0} />
-    </View>
-  );
-}
-
 const useStyles = createThemedStyles((colors) => ({
-  surface: { paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },
-  header: {
+  surface: { backgroundColor: colors.surface },
+  inset: { paddingHorizontal: SPACING.lg },
+  blockStart: {
     paddingTop: SPACING.lg,
     borderTopLeftRadius: RADII.block,
     borderTopRightRadius: RADII.block,
   },
-  // A corner radius needs its full height, so the footer overlaps the last row's padding.
-  footer: {
-    height: RADII.block,
-    marginTop: -SPACING.md,
+  blockEnd: {
+    overflow: 'hidden',
     marginBottom: SPACING.sm,
+    paddingBottom: SPACING.xs,
     borderBottomLeftRadius: RADII.block,
     borderBottomRightRadius: RADII.block,
-    backgroundColor: colors.surface,
-    pointerEvents: 'none',
   },
 }));

@@ -10,11 +10,12 @@ import { IconButton } from '@/components/ui/icon-button';
 import { SearchField } from '@/components/ui/search-field';
 import { SPACING } from '@/constants/tokens';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
+import type { MenuCategory } from '@/domain/schemas/menu';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { createThemedStyles } from '@/hooks/use-theme';
-import { createMenuSearch } from '@/utils/menu-rows';
-import type { MenuRow, MenuSection } from '@/utils/menu-rows';
+import { createMenuSearch, listMenuRows } from '@/utils/menu-rows';
+import type { MenuRow } from '@/utils/menu-rows';
 
 import { MenuList } from './menu-list';
 import { MenuOfflineBanner } from './menu-offline-banner';
@@ -22,19 +23,19 @@ import { MenuOfflineBanner } from './menu-offline-banner';
 const NO_MATCH_TITLE = 'No dishes match';
 
 interface MenuSearchProps {
-  sections: MenuSection[];
+  categories: MenuCategory[];
   onClose: () => void;
 }
 
 /** Covers the full menu, which stays mounted and keeps its scroll offset. */
-export function MenuSearch({ sections, onClose }: MenuSearchProps) {
+export function MenuSearch({ categories, onClose }: MenuSearchProps) {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const [query, setQuery] = useState('');
   // The compiler would group this call with the next, and so rebuild the index on each keystroke.
-  const searchMenu = useMemo(() => createMenuSearch(sections), [sections]);
-  const rows = searchMenu(query);
+  const searchMenu = useMemo(() => createMenuSearch(categories), [categories]);
+  const rows = listMenuRows(searchMenu(query));
 
   useAnnouncement(rows.length === 0 ? NO_MATCH_TITLE : undefined);
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import type { useMenu } from '@/hooks/use-menu';
-import { buildMenuSections } from '@/utils/menu-rows';
+import { removeEmptyCategories } from '@/utils/menu-rows';
 
 import { MenuActionsProvider } from './menu-actions-provider';
 import { MenuBrowser } from './menu-browser';
@@ -18,20 +18,22 @@ interface RestaurantViewProps {
 
 export function RestaurantView({ restaurant, menuQuery, onRefresh }: RestaurantViewProps) {
   const [isSearching, setIsSearching] = useState(false);
-  const sections = buildMenuSections(menuQuery.data ?? []);
+  const categories = removeEmptyCategories(menuQuery.data ?? []);
 
   return (
     <MenuActionsProvider restaurant={restaurant}>
       <View style={styles.container}>
         <MenuBrowser
           restaurant={restaurant}
-          sections={sections}
+          categories={categories}
           placeholder={<MenuPlaceholder query={menuQuery} />}
           isCovered={isSearching}
           onSearch={() => setIsSearching(true)}
           onRefresh={onRefresh}
         />
-        {isSearching && <MenuSearch sections={sections} onClose={() => setIsSearching(false)} />}
+        {isSearching && (
+          <MenuSearch categories={categories} onClose={() => setIsSearching(false)} />
+        )}
       </View>
     </MenuActionsProvider>
   );
