@@ -42,6 +42,7 @@ export function useLineActions() {
 
   function removeLine(line: NamedCartLine) {
     const undoRemoval = cartActions.removeLine(line);
+    if (!undoRemoval) return;
     playHaptic('impact');
     showToast({
       message: `${line.itemName} removed`,

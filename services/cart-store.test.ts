@@ -43,7 +43,7 @@ test('undoing a removal restores the line at its index', async () => {
   actions.addLine(restaurant, secondLine);
   const undoRemoval = actions.removeLine(firstLine);
 
-  undoRemoval();
+  undoRemoval?.();
 
   expect(getCart()?.lines).toEqual([firstLine, secondLine]);
 });
@@ -53,7 +53,7 @@ test("undoing a removal does not change another restaurant's cart", async () => 
   const undoRemoval = actions.removeLine(firstLine);
   actions.addLine(buildRestaurant(), secondLine);
 
-  undoRemoval();
+  undoRemoval?.();
 
   expect(getCart()?.lines).toEqual([secondLine]);
 });

@@ -90,13 +90,13 @@ function createCartStore(initialState: CartState) {
       return exceededLimit;
     },
 
-    /** Returns a function that undoes the removal. */
-    removeLine(line: NamedCartLine): () => void {
+    /** Returns a function that undoes the removal, or undefined when the cart lacks `line`. */
+    removeLine(line: NamedCartLine): (() => void) | undefined {
       const previousCart = cart;
-      if (cart) setCart({ ...cart, lines: removeCartLine(cart.lines, line) });
-      return () => {
-        if (previousCart) restoreLine(previousCart, findLineIndex(previousCart.lines, line));
-      };
+      const lineIndex = findLineIndex(previousCart?.lines ?? [], line);
+      if (!previousCart || lineIndex === -1) return undefined;
+      setCart({ ...previousCart, lines: removeCartLine(previousCart.lines, line) });
+      return () => restoreLine(previousCart, lineIndex);
     },
 
     /** Keeps the names and prices of `pastLines`, so that the menu check reports each change. */

@@ -1,4 +1,4 @@
-import { createContext, useState } from 'react';
+import { createContext, useRef, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 
 import { ReplaceCartSheet } from '@/components/cart/replace-cart-sheet';
@@ -29,13 +29,17 @@ export function MenuActionsProvider({
 }: PropsWithChildren<{ restaurant: Restaurant }>) {
   const [selectedItem, setSelectedItem] = useState<MenuItem | null>(null);
   const [pendingLine, setPendingLine] = useState<NamedCartLine | null>(null);
+  const addedLineRef = useRef<NamedCartLine>(null);
   const hasOtherCart = useHasOtherCart(restaurant.id);
   const isOnline = useIsOnline();
   const { addLine } = useLineActions();
 
   function commitLine(line: NamedCartLine) {
     setPendingLine(null);
-    if (addLine(restaurant, line)) setSelectedItem(null);
+    // A double tap in a sheet submits the same object twice.
+    if (line === addedLineRef.current || !addLine(restaurant, line)) return;
+    addedLineRef.current = line;
+    setSelectedItem(null);
   }
 
   function submitLine(line: NamedCartLine) {
