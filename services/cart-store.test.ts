@@ -57,3 +57,12 @@ test("undoing a removal does not change another restaurant's cart", async () => 
 
   expect(getCart()?.lines).toEqual([secondLine]);
 });
+
+test('the chosen slot survives a restart', async () => {
+  const slot = new Date('2027-01-08T21:15:00Z');
+  (await loadStoreWithLine()).actions.setScheduledFor(slot);
+
+  const { getCart } = await loadCartStore();
+
+  expect(getCart()?.scheduledFor).toEqual(slot);
+});

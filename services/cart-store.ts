@@ -16,6 +16,7 @@ import {
   tipSchema,
 } from '@/domain/schemas/cart';
 import type { CartLine, FulfillmentMode, NamedCartLine, Tip } from '@/domain/schemas/cart';
+import { dateSchema, makeOptional } from '@/domain/schemas/common';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 
@@ -30,6 +31,8 @@ const cartSchema = z.object({
   lines: z.array(namedCartLineSchema).min(1),
   mode: fulfillmentModeSchema,
   tip: tipSchema,
+  /** Absent for ASAP. An expired slot is kept, so that Checkout asks for another. */
+  scheduledFor: makeOptional(dateSchema),
 });
 export type Cart = z.infer<typeof cartSchema>;
 
@@ -118,6 +121,10 @@ function createCartStore(initialState: CartState) {
 
     setMode(mode: FulfillmentMode) {
       if (cart) setCart({ ...cart, mode });
+    },
+
+    setScheduledFor(scheduledFor: Date | undefined) {
+      if (cart) setCart({ ...cart, scheduledFor });
     },
 
     setTip(tip: Tip) {

@@ -5,10 +5,12 @@ import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { TabHeader } from '@/components/ui/tab-header';
 import { FULFILLMENT_MODES } from '@/constants/fulfillment-modes';
+import { isSlotAvailable } from '@/domain/slots';
 import { useCartCheckOnFocus, useCheckedCart } from '@/hooks/use-checked-cart';
 import { useNow } from '@/hooks/use-now';
 import type { Cart } from '@/services/cart-store';
 import { describeOpenStatus } from '@/utils/format-open-status';
+import { formatTime } from '@/utils/format-time';
 
 import { CartLines } from './cart-lines';
 import { CheckoutButton } from './checkout-button';
@@ -45,11 +47,15 @@ export function CartView({ cart }: { cart: Cart }) {
   );
 }
 
-function formatTiming({ restaurant, mode }: Cart, now: Date): string {
+function formatTiming({ restaurant, mode, scheduledFor }: Cart, now: Date): string {
+  const modeLabel = FULFILLMENT_MODES[mode].label;
+  if (scheduledFor && isSlotAvailable(restaurant, scheduledFor, now)) {
+    return `${modeLabel} for ${formatTime(scheduledFor, restaurant.timezone)}`;
+  }
+
   const { ordering, label } = describeOpenStatus(restaurant, now);
   if (ordering !== 'asap') return label;
-
-  const modeLabel = FULFILLMENT_MODES[mode].label;
   // `prepMinutes` excludes the drive, so it is no estimate for a delivery.
-  return mode === 'delivery' ? modeLabel : `${modeLabel} in ${restaurant.prepMinutes} min`;
+  const hasEstimate = !scheduledFor && mode !== 'delivery';
+  return hasEstimate ? `${modeLabel} in ${restaurant.prepMinutes} min` : modeLabel;
 }
