@@ -23,9 +23,7 @@ export async function loadCatalog(
 
 /** Writes only `hours`, which keeps the prices and sold-out flags that the console has set. */
 export async function updateHours(firestore: Firestore, restaurants: DemoRestaurant[]) {
-  const batch = firestore.batch();
-  for (const { id, hours } of restaurants) {
-    batch.update(firestore.doc(`restaurants/${id}`), { hours });
-  }
-  await batch.commit();
+  await Promise.all(
+    restaurants.map(({ id, hours }) => firestore.doc(`restaurants/${id}`).update({ hours })),
+  );
 }

@@ -19,19 +19,21 @@ function getMenuQuery(firestore: Firestore, restaurantId: string) {
 }
 
 /** Returns false if the restaurant's menu has no item `itemId`. */
-function setItemPrice(firestore: Firestore, { restaurantId, itemId, priceCents }: PriceChange) {
-  return firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(getMenuQuery(firestore, restaurantId));
-    for (const snapshot of docs) {
-      const { items } = parseSnapshot(menuCategorySchema, snapshot);
-      if (!items.some((item) => item.id === itemId)) continue;
-      transaction.update(snapshot.ref, {
-        items: items.map((item) => (item.id === itemId ? { ...item, priceCents } : item)),
-      });
-      return true;
-    }
-    return false;
+async function setItemPrice(firestore: Firestore, change: PriceChange): Promise<boolean> {
+  const { restaurantId, itemId, priceCents } = change;
+  const { docs } = await getMenuQuery(firestore, restaurantId).get();
+  const reference = docs.find((snapshot) =>
+    parseSnapshot(menuCategorySchema, snapshot).items.some((item) => item.id === itemId),
+  )?.ref;
+  if (!reference) return false;
+
+  await firestore.runTransaction(async (transaction) => {
+    const { items } = parseSnapshot(menuCategorySchema, await transaction.get(reference));
+    transaction.update(reference, {
+      items: items.map((item) => (item.id === itemId ? { ...item, priceCents } : item)),
+    });
   });
+  return true;
 }
 
 export function createCatalogRouter(firestore: Firestore): Router {

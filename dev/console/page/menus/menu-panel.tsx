@@ -29,6 +29,7 @@ function RestaurantControls({ restaurant }: { restaurant: Restaurant }) {
           onChange={(acceptingOrders) => sendAvailability({ restaurantId, acceptingOrders })}
         />
       </div>
+      <p className="inset">Click an option to mark it sold out, and again to restock it.</p>
       {categories.map((category) => (
         <div key={category.id} className="menu-category">
           <h3>{category.name}</h3>
