@@ -63,12 +63,7 @@ export function useCheckoutForm({ uid, preferences, restaurant, mode }: Checkout
     address: selectAddress(addressesQuery.data ?? [], addressId, restaurant),
     payment: cards && selectPayment({ cards, isGooglePayAvailable }, paymentId, now),
   };
-  const blocker = findChoiceBlocker(choices, {
-    restaurant,
-    now,
-    areAddressesLoaded: addressesQuery.data !== undefined,
-    cardCount: cards?.length,
-  });
+  const blocker = findChoiceBlocker(choices, { restaurant, now, addressesQuery, cardsQuery });
 
   return { form, choices, blocker, now, addressesQuery, cardsQuery, isGooglePayAvailable };
 }

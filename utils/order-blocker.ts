@@ -3,16 +3,21 @@ import type { CheckoutChoices } from '@/domain/checkout-form';
 import { isWithinDeliveryRange } from '@/domain/distance';
 import type { Address } from '@/domain/schemas/address';
 import type { Restaurant } from '@/domain/schemas/restaurant';
+import { listTimeSlots } from '@/domain/slots';
 import type { OrderBlocker } from '@/types/checkout';
 
 import { describeOpenStatus } from './format-open-status';
 
+interface ListQuery {
+  data: unknown[] | undefined;
+  isError: boolean;
+}
+
 interface ChoiceContext {
   restaurant: Restaurant;
   now: Date;
-  areAddressesLoaded: boolean;
-  /** Undefined until the cards are loaded. */
-  cardCount: number | undefined;
+  addressesQuery: ListQuery;
+  cardsQuery: ListQuery;
 }
 
 /** Returns the first choice that is missing or no longer valid, in the order of the screen. */
@@ -42,9 +47,9 @@ function findModeBlocker(
 
 function findAddressBlocker(
   address: Address | undefined,
-  { restaurant, areAddressesLoaded }: ChoiceContext,
+  { restaurant, addressesQuery }: ChoiceContext,
 ): OrderBlocker | undefined {
-  if (!areAddressesLoaded) return {};
+  if (!addressesQuery.data) return getLoadingBlocker(addressesQuery, 'addresses');
   if (!address) return { action: { label: 'Add a delivery address', sheetName: 'new_address' } };
   if (!isWithinDeliveryRange(restaurant, address)) {
     return { message: 'Choose pickup or another address' };
@@ -58,16 +63,21 @@ function findTimeBlocker(
   { restaurant, now }: ChoiceContext,
 ): OrderBlocker | undefined {
   if (isTimeAvailable(restaurant, time, now)) return undefined;
+  if (listTimeSlots(restaurant, now).length === 0) return { message: 'Choose ASAP to order now' };
   return { action: { label: 'Choose a time', sheetName: 'time' } };
 }
 
 function findPaymentBlocker(
   { payment }: CheckoutChoices,
-  { cardCount }: ChoiceContext,
+  { cardsQuery }: ChoiceContext,
 ): OrderBlocker | undefined {
   if (payment) return undefined;
-  if (cardCount === undefined) return {};
-  return cardCount === 0
+  if (!cardsQuery.data) return getLoadingBlocker(cardsQuery, 'cards');
+  return cardsQuery.data.length === 0
     ? { action: { label: 'Add a card to pay', sheetName: 'new_card' } }
     : { action: { label: 'Choose how to pay', sheetName: 'payment' } };
+}
+
+function getLoadingBlocker({ isError }: ListQuery, subject: string): OrderBlocker {
+  return isError ? { message: `Reload your ${subject} to continue` } : {};
 }

@@ -11,6 +11,8 @@ import type { CardInput } from '@/domain/card';
 
 import { CVC_MASK, getCardNumberMask, getExpiryMask } from './card-masks';
 
+const SHORT_BRAND_NAMES: Record<string, string> = { 'American Express': 'Amex' };
+
 interface CardFieldsProps {
   form: FormikProps<CardInput>;
 }
@@ -28,7 +30,9 @@ export function CardFields({ form }: CardFieldsProps) {
         label="Card number"
         placeholder="1234 5678 9012 3456"
         mask={getCardNumberMask}
-        trailing={brand !== undefined && <Tag label={brand} tone="primary" style={styles.brand} />}
+        trailing={
+          brand !== undefined && <Tag label={SHORT_BRAND_NAMES[brand] ?? brand} tone="primary" />
+        }
         keyboardType="number-pad"
         autoComplete="cc-number"
         returnKeyType="next"
@@ -78,7 +82,6 @@ function useFocusWhen(shouldFocus: boolean) {
 }
 
 const styles = StyleSheet.create({
-  brand: { maxWidth: '30%' },
   row: { flexDirection: 'row', gap: SPACING.md },
   column: { flex: 1 },
 });

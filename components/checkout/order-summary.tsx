@@ -16,12 +16,14 @@ import { useLocation } from '@/contexts/location-context';
 import { countItems, getLineKey } from '@/domain/cart';
 import { calculateDistanceMi } from '@/domain/distance';
 import type { Cart } from '@/services/cart-store';
+import { formatStreet } from '@/utils/format-address';
 import { formatCount, formatDistance } from '@/utils/format-number';
 
 export function OrderSummary({ cart: { restaurant, lines } }: { cart: Cart }) {
   const navigation = useNavigation();
   const { location } = useLocation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const street = formatStreet(restaurant.address);
   const distance = location && formatDistance(calculateDistanceMi(location, restaurant));
 
   return (
@@ -29,7 +31,7 @@ export function OrderSummary({ cart: { restaurant, lines } }: { cart: Cart }) {
       <ListRow
         icon={storefrontIcon}
         title={restaurant.name}
-        subtitle={distance ? `${restaurant.address} · ${distance}` : restaurant.address}
+        subtitle={distance ? `${street} · ${distance}` : street}
         trailing={
           <TextButton
             label={formatCount(countItems(lines), 'item')}

@@ -4,11 +4,12 @@ import type { Restaurant } from '@/domain/schemas/restaurant';
 import { buildDailyHours, buildOptionGroup } from '@/test/support/catalog-builders';
 import { formatMoney } from '@/utils/format-number';
 
+import { pressButton } from '../support/controls';
 import { returnToForeground, setDeviceTime } from '../support/device';
 import { listRequests } from '../support/network';
 import { createScenario, DELIVERY_FIELDS } from './scenario';
 import type { Scenario } from './scenario';
-import { findOrderStatus, openCheckout, pressButton, selectRadio } from './steps';
+import { findOrderStatus, openCheckout, selectRadio } from './steps';
 
 type CatalogChange = (scenario: Scenario) => Promise<void>;
 

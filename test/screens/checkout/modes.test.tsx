@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { fillFields, pressButton } from '../support/controls';
 import { closeApp } from '../support/render-app';
 import { createScenario, DELIVERY_FIELDS } from './scenario';
-import { fillFields, findOrderStatus, openCheckout, pressButton, selectRadio } from './steps';
+import { findOrderStatus, openCheckout, selectRadio } from './steps';
 
 const OUT_OF_RANGE_ADDRESS = { label: 'Cabin', line1: '7 Lake Rd', zip: '83638', lat: 44.9 };
 

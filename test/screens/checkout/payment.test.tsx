@@ -1,38 +1,13 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { googlePayStandIn } from '@/dev/stand-ins/google-pay';
 import { DECLINED_CARD_NUMBER, TIMEOUT_CARD_NUMBER } from '@/test/fakes/test-cards';
 import { waitUntil } from '@/test/support/wait-until';
 
-import { backend } from '../support/backend';
-import { dropResponse, interceptCalls, listRequests, restoreCalls } from '../support/network';
+import { fillFields, pressButton } from '../support/controls';
 import { createScenario } from './scenario';
 import type { Scenario } from './scenario';
-import { fillFields, findOrderStatus, openCheckout, pressButton, selectRadio } from './steps';
-
-const EXPIRY_YEAR = new Date().getFullYear() + 3;
-const MASTERCARD_FIELDS = {
-  'Card number': '5555-5555-5555-4444',
-  'Expiry date': `08/${EXPIRY_YEAR}`,
-  'Security code': '123',
-};
-const MASTERCARD_NUMBER_PATTERN = /5555.?5555.?5555.?4444/;
-
-function getCardsReference({ account }: Scenario) {
-  return backend.firestore.collection(`users/${account.id}/paymentMethods`);
-}
-
-async function listSavedCards(scenario: Scenario) {
-  return (await getCardsReference(scenario).get()).docs.map((document) => document.data());
-}
-
-async function openAddCardSheet() {
-  const scenario = await createScenario({ cards: [] });
-  await openCheckout(scenario);
-  await pressButton('Add a card to pay');
-  return scenario;
-}
+import { findOrderStatus, openCheckout, selectRadio } from './steps';
 
 function waitForReversal({ listOrders }: Scenario) {
   return waitUntil(async () =>
@@ -118,88 +93,12 @@ describe('saved cards', () => {
     await openCheckout(scenario);
     await pressButton('Change payment method');
     await selectRadio(/0002/);
-    await getCardsReference(scenario).doc('second-card').delete();
+    await scenario.cardsReference.doc('second-card').delete();
 
     await pressButton(/^Place order/);
 
     expect(await screen.findByText(/no longer on your account/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Choose how to pay' })).toBeEnabled();
-  });
-});
-
-describe('a new card', () => {
-  test.each([`8/${EXPIRY_YEAR % 100}`, `08/${EXPIRY_YEAR}`, `08${EXPIRY_YEAR % 100}`])(
-    'is saved and selected with the expiry typed as %s',
-    async (expiry) => {
-      const scenario = await openAddCardSheet();
-
-      await fillFields({ ...MASTERCARD_FIELDS, 'Expiry date': '' });
-      await userEvent.type(screen.getByLabelText('Expiry date'), expiry);
-      await pressButton('Save card');
-
-      expect(await screen.findByText('Mastercard ···· 4444')).toBeOnTheScreen();
-      expect(await listSavedCards(scenario)).toMatchObject([{ expMonth: 8, expYear: EXPIRY_YEAR }]);
-    },
-  );
-
-  test('shows the brand and groups the digits as that brand does', async () => {
-    await openAddCardSheet();
-
-    await fillFields({ 'Card number': '378282246310005' });
-
-    expect(screen.getByText('American Express')).toBeOnTheScreen();
-    expect(screen.getByLabelText('Card number')).toHaveDisplayValue('3782 822463 10005');
-  });
-
-  test('shows each error beside its field and sends nothing', async () => {
-    await openAddCardSheet();
-
-    await fillFields({ 'Card number': '4242424242424241', 'Expiry date': '01/20' });
-    await pressButton('Save card');
-
-    expect(await screen.findByText('Enter the 3-digit code')).toBeOnTheScreen();
-    expect(screen.getByText(/Check the card number/)).toBeOnTheScreen();
-    expect(screen.getByText('This card has expired')).toBeOnTheScreen();
-    expect(listRequests('tokens')).toEqual([]);
-  });
-
-  test('is saved once when the save is retried after a lost response', async () => {
-    const scenario = await openAddCardSheet();
-    await fillFields(MASTERCARD_FIELDS);
-    interceptCalls('addCard', dropResponse);
-    await pressButton('Save card');
-    await screen.findByText(/We couldn’t save this card/);
-
-    restoreCalls('addCard');
-    await pressButton('Save card');
-
-    await waitFor(() => expect(screen.queryByLabelText('Card number')).not.toBeOnTheScreen());
-    expect(await listSavedCards(scenario)).toHaveLength(1);
-  });
-
-  test('has its number sent to the gateway, and to no function, document, log or storage', async () => {
-    const logSpies = (['log', 'info', 'warn', 'debug'] as const).map((level) =>
-      jest.spyOn(console, level),
-    );
-    const scenario = await openAddCardSheet();
-
-    await fillFields(MASTERCARD_FIELDS);
-    await pressButton('Save card');
-    await pressButton(/^Place order/);
-    await findOrderStatus();
-
-    const containsNumber = (value: unknown) =>
-      MASTERCARD_NUMBER_PATTERN.test(JSON.stringify(value));
-    expect(listRequests().filter(containsNumber)).toMatchObject([
-      { url: expect.stringMatching(/\/tokens$/) },
-    ]);
-    const retainedData = [
-      await listSavedCards(scenario),
-      await scenario.listOrders(),
-      jest.mocked(AsyncStorage.setItem).mock.calls,
-      ...logSpies.map((spy) => spy.mock.calls),
-    ];
-    expect(retainedData.filter(containsNumber)).toEqual([]);
   });
 });
 

@@ -7,6 +7,7 @@ import { DECLINED_CARD_NUMBER } from '@/test/fakes/test-cards';
 import { buildCartLine, buildRestaurant } from '@/test/support/catalog-builders';
 import { waitUntil } from '@/test/support/wait-until';
 
+import { pressButton } from '../support/controls';
 import {
   dropRequest,
   dropResponse,
@@ -18,7 +19,7 @@ import {
 import { closeApp, renderApp, setOnline } from '../support/render-app';
 import { createScenario } from './scenario';
 import type { Scenario } from './scenario';
-import { findOrderStatus, openCheckout, pressButton } from './steps';
+import { findOrderStatus, openCheckout } from './steps';
 
 const UNKNOWN_OUTCOME_TEXT = 'Your order may have gone through.';
 

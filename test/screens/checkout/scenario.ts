@@ -110,6 +110,7 @@ export async function createScenario(options: ScenarioOptions = {}) {
 
   return {
     account,
+    cardsReference: firestore.collection(`users/${account.id}/paymentMethods`),
     fillCart,
     listOrders,
     listChargedCents,

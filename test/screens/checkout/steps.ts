@@ -1,23 +1,13 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { AppDependencies } from '@/types/dependencies';
 
+import { pressButton, pressControl } from '../support/controls';
 import { renderApp } from '../support/render-app';
 import type { Scenario } from './scenario';
 
-/** Waits until the button is enabled. */
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
-}
-
-export async function selectRadio(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('radio', { name, disabled: false }));
-}
-
-export async function fillFields(valuesByLabel: Record<string, string>) {
-  for (const [label, value] of Object.entries(valuesByLabel)) {
-    await userEvent.paste(await screen.findByLabelText(label), value);
-  }
+export function selectRadio(name: string | RegExp) {
+  return pressControl('radio', name);
 }
 
 /** Waits for every fetch, so that only the server notices a later change to the catalog. */
