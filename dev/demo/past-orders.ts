@@ -61,7 +61,7 @@ const PAST_ORDERS: PastOrder[] = [
   },
 ];
 
-function buildLine({ menu }: DemoRestaurant, line: PastLine): NamedCartLine {
+export function buildLine({ menu }: DemoRestaurant, line: PastLine): NamedCartLine {
   const { itemName, optionNames = [], qty = 1, note = '' } = line;
   const items = menu.flatMap((category) => category.items);
   const item = findByName(items, itemName);
