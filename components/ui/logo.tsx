@@ -2,16 +2,20 @@ import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/tokens';
+import { useTheme } from '@/hooks/use-theme';
 
 import { Text } from './text';
 
 export function Logo() {
+  const { colors } = useTheme();
+
   return (
     <View style={styles.row}>
       <View aria-hidden>
         <Image
           source={require('../../assets/brand/logo.svg')}
           contentFit="contain"
+          tintColor={colors.primary}
           style={styles.mark}
         />
       </View>
