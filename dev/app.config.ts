@@ -17,6 +17,5 @@ export default function createDevAppConfig({ projectRoot }: ConfigContext): Expo
     userInterfaceStyle,
     experiments,
     platforms: ['ios', 'android', 'web'],
-    extra: { portOffset: Number(process.env.PORT_OFFSET ?? 0) },
   };
 }

@@ -2,7 +2,6 @@ import '@expo/metro-runtime';
 import './browser.css';
 
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { browserLocalPersistence } from 'firebase/auth';
 import { Dimensions, TextInput } from 'react-native';
 
@@ -24,7 +23,7 @@ Dimensions.addEventListener('change', (dimensions) => {
 });
 
 const { hostname } = window.location;
-const ports = getPorts(Constants.expoConfig?.extra?.portOffset);
+const ports = getPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0));
 const basemapUrl = `http://${hostname}:${ports.console}/assets/basemap.geojson`;
 
 const dependencies: AppDependencies = {

@@ -10,7 +10,7 @@ import { createDevDependencies } from './app-dependencies';
 import { getPorts } from './ports';
 
 const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri}`);
-const ports = getPorts(Constants.expoConfig?.extra?.portOffset);
+const ports = getPorts(Number(process.env.EXPO_PUBLIC_PORT_OFFSET ?? 0));
 
 const dependencies = {
   ...createDevDependencies(hostname, ports),
