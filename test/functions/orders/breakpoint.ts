@@ -16,7 +16,7 @@ export function createBreakpoint() {
 
 /** Calls `placeOrder`, and resolves once the call is suspended at `position`. */
 export async function startSuspendedOrder(
-  { dependencies, placeOrder }: OrderFixture,
+  { dependencies, placeOrder }: Pick<OrderFixture, 'dependencies' | 'placeOrder'>,
   orderRequest: PlaceOrderRequest,
   position: 'before_charge' | 'after_charge',
 ) {
