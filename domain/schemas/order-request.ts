@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_CART_LINE_COUNT } from '../limits';
+import { makeBoundedArray } from './bounded-array';
 import { cartLineSchema, fulfillmentModeSchema, tipSchema } from './cart';
 import type { NamedCartLine, Totals } from './cart';
 import { centsSchema, idSchema, isoDateTimeSchema, makeOptional } from './common';
@@ -12,8 +13,7 @@ export const placeOrderRequestSchema = z.object({
   clientRequestId: idSchema,
   restaurantId: idSchema,
   mode: fulfillmentModeSchema,
-  // The length is checked first, so that an oversized array's elements are never parsed.
-  lines: z.array(z.unknown()).min(1).max(MAX_CART_LINE_COUNT).pipe(z.array(cartLineSchema)),
+  lines: makeBoundedArray(cartLineSchema, { minLength: 1, maxLength: MAX_CART_LINE_COUNT }),
   tip: tipSchema,
   expectedTotalCents: centsSchema,
   /** Absent for ASAP. */

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { makeBoundedArray } from './bounded-array';
 import { idSchema, isoDateTimeSchema, makeOptional } from './common';
 import { orderStatusSchema } from './order';
 
@@ -25,10 +26,10 @@ export const statusMessageSchema = z
 export type StatusMessage = z.output<typeof statusMessageSchema>;
 export type StatusMessageBody = z.input<typeof statusMessageSchema>;
 
-const availabilityChangesSchema = z
-  .array(z.strictObject({ id: idSchema, available: z.boolean() }))
-  .max(MAX_AVAILABILITY_CHANGE_COUNT)
-  .default([]);
+const availabilityChangesSchema = makeBoundedArray(
+  z.strictObject({ id: idSchema, available: z.boolean() }),
+  { maxLength: MAX_AVAILABILITY_CHANGE_COUNT },
+).default([]);
 
 // Strict, because ignoring a misspelled field would leave a sold-out item on sale.
 export const availabilityMessageSchema = z.strictObject({

@@ -2,9 +2,9 @@ import { menuCategorySchema } from '@/domain/schemas/menu';
 import type { MenuCategory } from '@/domain/schemas/menu';
 import { availabilityMessageSchema } from '@/domain/schemas/restaurant-message';
 import type { AvailabilityMessage } from '@/domain/schemas/restaurant-message';
-import { parseSnapshot } from '@/domain/snapshot';
 
 import type { Dependencies } from '../dependencies';
+import { parseOptionalSnapshot } from '../optional-snapshot';
 import {
   buildMalformedResponse,
   isSignedByRestaurant,
@@ -31,9 +31,12 @@ export async function receiveAvailability(
   const { firestore } = dependencies;
   const restaurantReference = firestore.doc(`restaurants/${message.restaurantId}`);
   const menuReference = restaurantReference.collection('menuCategories');
+  const categoryReferences = await menuReference.listDocuments();
   return firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(menuReference);
-    const menu = docs.map((snapshot) => parseSnapshot(menuCategorySchema, snapshot));
+    const [, ...snapshots] = await transaction.getAll(restaurantReference, ...categoryReferences);
+    const menu = snapshots.flatMap(
+      (snapshot) => parseOptionalSnapshot(menuCategorySchema, snapshot) ?? [],
+    );
     const error = describeUnknownId(menu, message);
     if (error) return buildMalformedResponse(error);
 
