@@ -9,22 +9,25 @@ import { parseSnapshot } from '@/domain/snapshot';
 
 import { parseOptionalSnapshot } from '../optional-snapshot';
 
-/** Reads, in parallel, the documents that `request` refers to. */
+/** Reads the menu and the other documents that the request refers to, in two parallel calls. */
 export async function readOrderRecords(
   firestore: Firestore,
   userId: string,
   { restaurantId, mode, addressId, payment }: PlaceOrderRequest,
 ) {
-  const [restaurant, menu, address, card] = await Promise.all([
-    firestore.doc(`restaurants/${restaurantId}`).get(),
-    firestore.collection(`restaurants/${restaurantId}/menuCategories`).get(),
-    mode === 'delivery' && addressId
-      ? firestore.doc(`users/${userId}/addresses/${addressId}`).get()
-      : undefined,
-    payment.method === 'card'
-      ? firestore.doc(`users/${userId}/paymentMethods/${payment.paymentMethodId}`).get()
-      : undefined,
+  const restaurantPath = `restaurants/${restaurantId}`;
+  const addressPath = mode === 'delivery' && addressId && `users/${userId}/addresses/${addressId}`;
+  const cardPath =
+    payment.method === 'card' && `users/${userId}/paymentMethods/${payment.paymentMethodId}`;
+  const paths = [restaurantPath, addressPath, cardPath];
+
+  const [snapshots, menu] = await Promise.all([
+    firestore.getAll(...paths.flatMap((path) => (path ? firestore.doc(path) : []))),
+    firestore.collection(`${restaurantPath}/menuCategories`).get(),
   ]);
+  const [restaurant, address, card] = paths.map((path) =>
+    snapshots.find(({ ref }) => ref.path === path),
+  );
 
   return {
     restaurant: parseOptionalSnapshot(restaurantSchema, restaurant),

@@ -1,11 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import type { Firestore } from 'firebase-admin/firestore';
+import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { orderSchema } from '@/domain/schemas/order';
+import { userSchema } from '@/domain/schemas/user';
+import type { User } from '@/domain/schemas/user';
 
+import type { Dependencies } from '../dependencies';
 import { parseOptionalSnapshot } from '../optional-snapshot';
 import { getOrderReference, parseOrder } from './stored-order';
 import type { StoredOrder } from './stored-order';
@@ -31,19 +34,19 @@ type UnsettledAttempt = z.infer<typeof unsettledAttemptSchema>;
 
 export type PaymentAttempt = UnsettledAttempt | { status: 'settled'; order: StoredOrder };
 
-interface AttemptMetadata {
-  orderId: string;
-  userId: string;
-  createdAt: Date;
-}
-
 export function getAttemptReference(firestore: Firestore, orderId: string) {
   return firestore.doc(`paymentAttempts/${orderId}`);
 }
 
-/** The value of the TTL field `expiresAt`. A pending attempt has none, so it is never lost. */
-export function getAttemptExpiry(now: Date): Date {
-  return addDays(now, FINAL_ATTEMPT_RETENTION_DAYS);
+/** `expiresAt` is the TTL field. A pending attempt has none, so that it is never lost. */
+export function buildAttemptDocument(
+  attempt: UnsettledAttempt | { status: 'settled' },
+  userId: string,
+  createdAt: Date,
+) {
+  const isFinal = attempt.status !== 'pending';
+  const expiresAt = isFinal ? addDays(createdAt, FINAL_ATTEMPT_RETENTION_DAYS) : undefined;
+  return { ...attempt, userId, createdAt, expiresAt };
 }
 
 export function isAlreadyExistsError(error: unknown): boolean {
@@ -51,7 +54,7 @@ export function isAlreadyExistsError(error: unknown): boolean {
 }
 
 /** Reads the order and its attempt at one point in time. Returns undefined for a new request. */
-export async function readAttempt(
+async function readAttempt(
   firestore: Firestore,
   orderId: string,
 ): Promise<PaymentAttempt | undefined> {
@@ -64,25 +67,43 @@ export async function readAttempt(
   return parseOptionalSnapshot(unsettledAttemptSchema, attemptSnapshot);
 }
 
-/** Stores and returns `attempt`, or returns the attempt that a concurrent call stored first. */
-export async function createAttempt(
-  firestore: Firestore,
-  attempt: UnsettledAttempt,
-  { orderId, userId, createdAt }: AttemptMetadata,
-): Promise<PaymentAttempt> {
-  const expiresAt = attempt.status === 'abandoned' ? getAttemptExpiry(createdAt) : undefined;
-  const document = { ...attempt, userId, createdAt, expiresAt };
+/** The reads and the write of one transaction that can create an order's attempt. */
+interface AttemptTransaction {
+  /** Serializes the transaction with `deleteAccount`, which refuses while an attempt is pending. */
+  requireDiner(): Promise<User>;
+  /** Takes no lock, so that concurrent calls for one order cannot deadlock. */
+  readAttempt(): Promise<PaymentAttempt | undefined>;
+  createAttempt(attempt: UnsettledAttempt): PaymentAttempt;
+}
+
+/** Returns the result of `runSteps`, or else the attempt that a concurrent call created first. */
+export async function runAttemptTransaction<Result>(
+  { firestore, getNow }: Dependencies,
+  { orderId, userId }: { orderId: string; userId: string },
+  runSteps: (transaction: AttemptTransaction) => Promise<Result>,
+): Promise<Result | PaymentAttempt> {
   try {
-    await firestore.runTransaction(async (transaction) => {
-      // This read serializes the attempt with `deleteAccount`, which refuses while one is pending.
-      const user = await transaction.get(firestore.doc(`users/${userId}`));
-      if (!user.exists) throw new HttpsError('permission-denied', `User ${userId} does not exist`);
-      transaction.create(getAttemptReference(firestore, orderId), document);
-    });
-    return attempt;
+    return await firestore.runTransaction((transaction) =>
+      runSteps({
+        requireDiner: () => lockDiner(firestore, transaction, userId),
+        readAttempt: () => readAttempt(firestore, orderId),
+        createAttempt(attempt) {
+          const document = buildAttemptDocument(attempt, userId, getNow());
+          transaction.create(getAttemptReference(firestore, orderId), document);
+          return attempt;
+        },
+      }),
+    );
   } catch (error) {
     const storedAttempt = isAlreadyExistsError(error) && (await readAttempt(firestore, orderId));
     if (!storedAttempt) throw error;
     return storedAttempt;
   }
+}
+
+async function lockDiner(firestore: Firestore, transaction: Transaction, userId: string) {
+  const snapshot = await transaction.get(firestore.doc(`users/${userId}`));
+  const diner = parseOptionalSnapshot(userSchema, snapshot);
+  if (!diner) throw new HttpsError('permission-denied', `User ${userId} does not exist`);
+  return diner;
 }

@@ -2,12 +2,12 @@ import { placeOrderRequestSchema } from '@/domain/schemas/order-request';
 import type { PlaceOrderResult } from '@/domain/schemas/order-request';
 
 import type { Dependencies } from '../dependencies';
-import { parseRequestData, requireDiner, requireVerifiedUid } from '../requests';
+import { parseRequestData, requireVerifiedUid } from '../requests';
 import type { HandlerRequest } from '../requests';
 import { buildOrderDraft } from './order-draft';
 import { deriveOrderId } from './order-identifiers';
 import { readOrderRecords } from './order-records';
-import { createAttempt, readAttempt } from './payment-attempt';
+import { runAttemptTransaction } from './payment-attempt';
 import { completeAttempt } from './settlement';
 import { validateOrder } from './validate-order';
 
@@ -24,22 +24,25 @@ export async function placeOrder(
   const request = parseRequestData(placeOrderRequestSchema, handlerRequest);
   const orderId = deriveOrderId(userId, request.clientRequestId);
 
-  const [diner, existingAttempt, records] = await Promise.all([
-    requireDiner(dependencies, handlerRequest),
-    readAttempt(firestore, orderId),
-    readOrderRecords(firestore, userId, request),
-  ]);
-  if (existingAttempt) return completeAttempt(dependencies, existingAttempt);
+  const result = await runAttemptTransaction(
+    dependencies,
+    { orderId, userId },
+    async (transaction) => {
+      const [diner, existingAttempt, records] = await Promise.all([
+        transaction.requireDiner(),
+        transaction.readAttempt(),
+        readOrderRecords(firestore, userId, request),
+      ]);
+      if (existingAttempt) return existingAttempt;
 
-  const createdAt = getNow();
-  const validation = validateOrder(request, records, createdAt);
-  if (validation.outcome !== 'valid') return validation;
+      const createdAt = getNow();
+      const validation = validateOrder(request, records, createdAt);
+      if (validation.outcome !== 'valid') return validation;
 
-  const draft = buildOrderDraft(validation, { orderId, diner, request, records, createdAt });
-  const attempt = await createAttempt(
-    firestore,
-    { status: 'pending', draft, paymentToken: validation.paymentToken },
-    { orderId, userId, createdAt },
+      const draft = buildOrderDraft(validation, { orderId, diner, request, records, createdAt });
+      const { paymentToken } = validation;
+      return transaction.createAttempt({ status: 'pending', draft, paymentToken });
+    },
   );
-  return completeAttempt(dependencies, attempt);
+  return 'outcome' in result ? result : completeAttempt(dependencies, result);
 }

@@ -2,10 +2,10 @@ import { resolveOrderRequestSchema } from '@/domain/schemas/order-request';
 import type { ResolveOrderResult } from '@/domain/schemas/order-request';
 
 import type { Dependencies } from '../dependencies';
-import { parseRequestData, requireDiner } from '../requests';
+import { parseRequestData, requireVerifiedUid } from '../requests';
 import type { HandlerRequest } from '../requests';
 import { deriveOrderId } from './order-identifiers';
-import { createAttempt, readAttempt } from './payment-attempt';
+import { runAttemptTransaction } from './payment-attempt';
 import { completeAttempt } from './settlement';
 
 /**
@@ -16,14 +16,18 @@ export async function resolveOrderRequest(
   dependencies: Dependencies,
   request: HandlerRequest,
 ): Promise<ResolveOrderResult> {
-  const { firestore, getNow } = dependencies;
-  const { id: userId } = await requireDiner(dependencies, request);
+  const userId = requireVerifiedUid(request);
   const { clientRequestId } = parseRequestData(resolveOrderRequestSchema, request);
   const orderId = deriveOrderId(userId, clientRequestId);
 
-  const metadata = { orderId, userId, createdAt: getNow() };
-  const attempt =
-    (await readAttempt(firestore, orderId)) ??
-    (await createAttempt(firestore, { status: 'abandoned' }, metadata));
+  const attempt = await runAttemptTransaction(
+    dependencies,
+    { orderId, userId },
+    async (transaction) => {
+      await transaction.requireDiner();
+      const existingAttempt = await transaction.readAttempt();
+      return existingAttempt ?? transaction.createAttempt({ status: 'abandoned' });
+    },
+  );
   return completeAttempt(dependencies, attempt);
 }

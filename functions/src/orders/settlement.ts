@@ -6,7 +6,7 @@ import type { ResolveOrderResult, SettledOrderResult } from '@/domain/schemas/or
 import { parseSnapshot } from '@/domain/snapshot';
 
 import type { Dependencies } from '../dependencies';
-import { getAttemptExpiry, getAttemptReference, isAlreadyExistsError } from './payment-attempt';
+import { buildAttemptDocument, getAttemptReference, isAlreadyExistsError } from './payment-attempt';
 import type { OrderDraft, PaymentAttempt, PendingAttempt } from './payment-attempt';
 import { buildStatusFields } from './status-fields';
 import { getOrderReference } from './stored-order';
@@ -67,10 +67,14 @@ export async function settleAttempt(
   draft: OrderDraft,
   outcome: PaymentOutcome,
 ): Promise<SettledOrderResult> {
-  const now = getNow();
   const status = outcome.failureReason ? 'payment_failed' : 'placed';
-  const statusFields = buildStatusFields({ statusTimes: {}, pendingOperations: [] }, status, now);
+  const statusFields = buildStatusFields(
+    { statusTimes: {}, pendingOperations: [] },
+    status,
+    getNow(),
+  );
   const order = { ...draft, ...outcome, ...statusFields };
+  const settledAttempt = buildAttemptDocument({ status: 'settled' }, draft.userId, draft.createdAt);
   const orderReference = getOrderReference(firestore, draft.id);
 
   try {
@@ -78,12 +82,7 @@ export async function settleAttempt(
       .batch()
       .create(orderReference, order)
       // Replacing the document discards the draft and the payment token.
-      .set(getAttemptReference(firestore, draft.id), {
-        status: 'settled',
-        userId: draft.userId,
-        createdAt: draft.createdAt,
-        expiresAt: getAttemptExpiry(now),
-      })
+      .set(getAttemptReference(firestore, draft.id), settledAttempt)
       .commit();
     return buildOrderResult(order);
   } catch (error) {
