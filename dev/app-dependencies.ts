@@ -1,11 +1,9 @@
-import { connectAuthEmulator } from 'firebase/auth';
 import type { Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore';
-import { connectFunctionsEmulator } from 'firebase/functions';
 
 import type { AppConfig } from '@/services/config';
 import { createServices } from '@/services/create-services';
 
+import { connectEmulators } from './connect-emulators';
 import { DEV_PROJECT_ID } from './ports';
 import type { Ports } from './ports';
 import { googlePayStandIn } from './stand-ins/google-pay';
@@ -13,10 +11,7 @@ import { googlePayStandIn } from './stand-ins/google-pay';
 /** Returns the real services, connected to the emulators and the fake gateway on `host`. */
 export function createDevDependencies(host: string, ports: Ports, persistence?: Persistence) {
   const services = createServices(createDevConfig(host, ports), persistence);
-  const { auth, firestore, functions } = services.connection;
-  connectAuthEmulator(auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
-  connectFirestoreEmulator(firestore, host, ports.firestore);
-  connectFunctionsEmulator(functions, host, ports.functions);
+  connectEmulators(services.connection, host, ports);
 
   return { ...services, googlePay: googlePayStandIn };
 }
