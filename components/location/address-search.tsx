@@ -18,8 +18,13 @@ function getLookupError({ isError, data: matches }: ReturnType<typeof useGeocode
   return matches?.length === 0 ? 'Address not found' : undefined;
 }
 
+interface AddressSearchProps {
+  autoFocus: boolean;
+  onSelect: (match: GeocodeMatch) => void;
+}
+
 /** Selects a single match at once, and lists several for the diner to choose from. */
-export function AddressSearch({ onSelect }: { onSelect: (match: GeocodeMatch) => void }) {
+export function AddressSearch({ autoFocus, onSelect }: AddressSearchProps) {
   const lookup = useGeocodeAddress();
   const form = useFormik({
     initialValues: { query: '' },
@@ -52,6 +57,7 @@ export function AddressSearch({ onSelect }: { onSelect: (match: GeocodeMatch) =>
         autoCapitalize="words"
         autoComplete="postal-code"
         autoCorrect={false}
+        autoFocus={autoFocus}
         enterKeyHint="search"
         submitBehavior="submit"
         onChangeText={changeQuery}

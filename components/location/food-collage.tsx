@@ -23,18 +23,25 @@ const COLUMNS: { name: IllustrationName; tint: ColorName }[][] = [
 ];
 const MAX_ILLUSTRATION_SIZE = 84;
 const TILE_GAP = 10;
-const COLUMN_OFFSET = 36;
+const COLUMN_OFFSET_RATIO = 0.09;
 
 /** Decorative tiles that fill the height that the rest of the screen leaves. */
 export function FoodCollage() {
   const { colors } = useTheme();
   const [height, handleLayout] = useLayoutHeight();
   const illustrationSize = Math.min(height / 4, MAX_ILLUSTRATION_SIZE);
+  const columnOffset = height * COLUMN_OFFSET_RATIO;
 
   return (
     <View aria-hidden onLayout={handleLayout} style={styles.collage}>
       {COLUMNS.map((tiles, index) => (
-        <View key={index} style={[styles.column, index === 1 ? styles.raised : styles.lowered]}>
+        <View
+          key={index}
+          style={[
+            styles.column,
+            index === 1 ? { paddingBottom: columnOffset } : { paddingTop: columnOffset },
+          ]}
+        >
           {tiles.map(({ name, tint }) => (
             <View key={name} style={[styles.tile, { backgroundColor: colors[tint] }]}>
               <Illustration name={name} size={illustrationSize} />
@@ -52,11 +59,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     justifyContent: 'center',
     gap: TILE_GAP,
-    minHeight: 150,
+    minHeight: 116,
     overflow: 'hidden',
   },
   column: { width: '37%', gap: TILE_GAP },
-  raised: { paddingBottom: COLUMN_OFFSET },
-  lowered: { paddingTop: COLUMN_OFFSET },
   tile: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.block },
 });

@@ -25,7 +25,7 @@ interface LocationSheetProps {
 
 export function LocationSheet({ initialFailure, onClose }: LocationSheetProps) {
   const { colors } = useTheme();
-  const { setLocation } = useLocation();
+  const { location: currentLocation, setLocation } = useLocation();
   const { data: addresses } = useAddresses();
   const [failure, setFailure] = useState(initialFailure);
 
@@ -44,9 +44,9 @@ export function LocationSheet({ initialFailure, onClose }: LocationSheetProps) {
   });
 
   return (
-    <Sheet isOpen title="Where should we look?" onClose={onClose}>
+    <Sheet isOpen title="Set your location" onClose={onClose}>
       {failure && !isLocating && <PositionFailureBanner failure={failure} />}
-      <AddressSearch onSelect={selectPlace} />
+      <AddressSearch autoFocus={!currentLocation && !initialFailure} onSelect={selectPlace} />
       <View>
         <ListRow
           icon={crosshairsIcon}

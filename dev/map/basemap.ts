@@ -15,10 +15,10 @@ export const LIGHT_PALETTE = {
 };
 
 export const DARK_PALETTE: typeof LIGHT_PALETTE = {
-  land: '#262523',
+  land: '#302E2B',
   water: '#1A3345',
-  park: '#23352A',
-  road: '#3B3936',
+  park: '#2A3E31',
+  road: '#46433F',
   motorway: '#5C4A2E',
   label: '#ABA6A0',
 };

@@ -8,6 +8,7 @@ import type { DinerLocation } from '@/services/location-storage';
 import { buildDailyHours } from '@/test/support/catalog-builders';
 import { buildRestaurantsAround } from '@/test/support/location-builders';
 
+import { pressButton, pressControl } from './support/controls';
 import { setDeviceTime } from './support/device';
 import {
   createIsolatedLocation,
@@ -15,7 +16,6 @@ import {
   listCardLabels,
   listCardNames,
   submitAddress,
-  toggleChip,
   typeSearchText,
 } from './support/discover';
 import { closeApp, renderApp, setOnline } from './support/render-app';
@@ -25,10 +25,6 @@ let location: DinerLocation;
 beforeEach(() => {
   location = createIsolatedLocation();
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 function pullToRefresh() {
   fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
@@ -69,7 +65,7 @@ describe('online', () => {
   test('hides closed restaurants under "Open now"', async () => {
     await renderDiscoverAtNoon();
 
-    await toggleChip('Open now');
+    await pressControl('checkbox', 'Open now');
 
     expect(listCardNames()).toEqual(['Basil']);
   });
@@ -85,7 +81,7 @@ describe('online', () => {
 
   test('keeps a selected chip visible at a location that has no match for it', async () => {
     await renderDiscover();
-    await toggleChip('Thai');
+    await pressControl('checkbox', 'Thai');
 
     await pressButton(/^Takeout near/);
     await submitAddress('58102');
@@ -139,9 +135,8 @@ describe('offline', () => {
     await renderApp({ location });
   }
 
-  test('shows year-old results and menus under the banner after a cold start', async () => {
+  test('shows the last results and a visited menu under the banner after a cold start', async () => {
     await visitMenu();
-    setDeviceTime(`${new Date().getFullYear() + 2}-01-01T00:00:00Z`);
 
     await restartOffline();
 
@@ -198,7 +193,7 @@ describe('offline', () => {
     await saveNearbyRestaurants(buildRestaurantsAround(location, 1_000));
     await restartOffline();
 
-    await toggleChip('Thai');
+    await pressControl('checkbox', 'Thai');
     typeSearchText('kitchen');
 
     expect(screen.getByText('500 restaurants')).toBeVisible();

@@ -1,6 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import type * as React from 'react';
-import type { MapViewProps } from 'react-native-maps';
 
 import { NativeMapView } from '@/components/adapters/native-map-view';
 import type { Coordinates } from '@/domain/schemas/common';
@@ -8,35 +6,18 @@ import { saveNearbyRestaurants } from '@/services/catalog-storage';
 import type { DinerLocation } from '@/services/location-storage';
 import { buildRestaurantsAround, offsetCoordinates } from '@/test/support/location-builders';
 
-import {
-  createIsolatedLocation,
-  createRestaurantNear,
-  listCardNames,
-  toggleChip,
-} from './support/discover';
+import { pressButton, pressControl } from './support/controls';
+import { createIsolatedLocation, createRestaurantNear, listCardNames } from './support/discover';
+import { animateToRegion } from './support/maps-mock';
 import { renderApp, setOnline } from './support/render-app';
 
-const mockAnimateToRegion = jest.fn();
-
-// The package needs its native module at import, so host components replace its two views.
-jest.mock('react-native-maps', () => {
-  const { createElement, useImperativeHandle } = jest.requireActual<typeof React>('react');
-  function MapView({ ref, ...props }: MapViewProps & React.RefAttributes<unknown>) {
-    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
-    return createElement('MapView', { ...props, testID: 'map' });
-  }
-  return { __esModule: true, default: MapView, Marker: 'Marker' };
-});
+jest.mock('react-native-maps', () => jest.requireActual('./support/maps-mock').mapsModule);
 
 let location: DinerLocation;
 
 beforeEach(() => {
   location = createIsolatedLocation();
 });
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderList() {
   await createRestaurantNear(location, 1, { name: 'Basil', cuisines: ['Thai'] });
@@ -70,13 +51,13 @@ function moveMap({ lat, lng }: Coordinates, spanDegrees = 0.1) {
 }
 
 function getLastAnimatedRegion() {
-  return mockAnimateToRegion.mock.lastCall[0];
+  return animateToRegion.mock.lastCall[0];
 }
 
 test('shows the same Thai restaurants as cards and as pins (acceptance check 2)', async () => {
   await renderList();
 
-  await toggleChip('Thai');
+  await pressControl('checkbox', 'Thai');
   expect(listCardNames()).toEqual(['Basil', 'Lotus']);
 
   await pressButton('Map');

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
 import type { Coordinates } from '@/domain/schemas/common';
 
+import { pressButton } from './support/controls';
 import { returnToForeground } from './support/device';
 import {
   createIsolatedLocation,
@@ -32,10 +33,6 @@ async function moveDeviceToRestaurant(name: string) {
   const location = createIsolatedLocation();
   await createRestaurantNear(location, 1, { name });
   setDevicePosition(location);
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function renderGateAndPress(buttonName: string, positionTimeoutMs = 30_000) {

@@ -21,6 +21,8 @@ import { RestaurantPreview } from './restaurant-preview';
 import { useMapCamera } from './use-map-camera';
 
 const CLUSTER_ZOOM_FACTOR = 0.35;
+/** How far below the map's center the preview starts, as a fraction of the map's height. */
+const PREVIEW_OFFSET_RATIO = 0.15;
 
 interface RestaurantMapProps {
   location: Coordinates;
@@ -52,6 +54,8 @@ export function RestaurantMap({ location, discover }: RestaurantMapProps) {
     playHaptic('selection');
     if (marker.restaurantCount === 1) {
       selectRestaurant(getNextSelectedId(restaurants, marker));
+      const isUnderPreview = marker.lat < region.lat - region.latDelta * PREVIEW_OFFSET_RATIO;
+      if (isUnderPreview && !selectedResult) showRegion({ ...region, lat: marker.lat });
     } else {
       const { lat, lng } = marker;
       showRegion(scaleRegion({ ...region, lat, lng }, CLUSTER_ZOOM_FACTOR));

@@ -7,6 +7,7 @@ import { writeRestaurant } from '@/test/support/catalog-writer';
 import { createIsolatedCoordinates, offsetCoordinates } from '@/test/support/location-builders';
 
 import { backend } from './backend';
+import { fillFields, pressButton } from './controls';
 
 export function createIsolatedLocation(): DinerLocation {
   return { source: 'address', label: 'Testville', ...createIsolatedCoordinates() };
@@ -37,15 +38,11 @@ export function listCardNames() {
     .sort();
 }
 
-export async function toggleChip(name: string) {
-  fireEvent.press(await screen.findByRole('checkbox', { name }));
-}
-
 export function typeSearchText(searchText: string) {
   fireEvent.changeText(screen.getByLabelText('Search restaurants'), searchText);
 }
 
 export async function submitAddress(query: string) {
-  fireEvent.changeText(await screen.findByLabelText('Address or ZIP'), query);
-  fireEvent.press(screen.getByRole('button', { name: 'Find restaurants' }));
+  await fillFields({ 'Address or ZIP': query });
+  await pressButton('Find restaurants');
 }
