@@ -18,7 +18,7 @@ export function PrivacyScreen({ navigation }: RootScreenProps<'Privacy'>) {
 
   return (
     <Screen>
-      <StackHeader title="Privacy and your data" />
+      <StackHeader title="Privacy" />
       <ScreenScrollView>
         <PrivacySummary />
         <LegalLinks />

@@ -15,7 +15,7 @@ export function NewPasswordField<Values extends { password: string }>(
     <FormField
       {...props}
       name="password"
-      hint={`At least ${MIN_PASSWORD_LENGTH} characters. You can always sign in with an e-mailed code instead.`}
+      hint={`At least ${MIN_PASSWORD_LENGTH} characters`}
       isSecure
       autoCapitalize="none"
       autoCorrect={false}

@@ -12,6 +12,9 @@ import { ReauthenticationGuard } from './reauthentication-guard';
 import { StepLayout } from './step-layout';
 import { SubmitSection } from './submit-section';
 
+/** The height of the password field and the button under the name field. */
+const KEYBOARD_OFFSET = 220;
+
 /** The name is saved last, because a profile with a name has completed sign-up. */
 export function SignUpStep({ profile }: { profile: User }) {
   const profileUpdate = useUpdateProfile(profile);
@@ -38,6 +41,7 @@ export function SignUpStep({ profile }: { profile: User }) {
         illustration="waving-hand"
         title="What’s your name?"
         description="The restaurant puts it on your order."
+        bottomOffset={KEYBOARD_OFFSET}
       >
         <NameField form={form} autoFocus enterKeyHint="done" onSubmitEditing={form.submitForm} />
         <NewPasswordField form={form} label="Password (optional)" />

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Illustration } from '@/components/ui/illustration';
@@ -15,12 +15,17 @@ import { useAnnouncement } from '@/hooks/use-announcement';
 /** Android's back action dispatches GO_BACK, and the iOS back swipe dispatches POP. */
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+/** A shorter window omits the illustration, to leave room for the fields above the keyboard. */
+const MIN_REGULAR_HEIGHT = 700;
+
 interface StepLayoutProps {
   illustration: IllustrationName;
   title: string;
   description: ReactNode;
   /** Returns to the previous step. Without it, going back closes the screen. */
   onBack?: () => void;
+  /** The room to keep between the focused field and the keyboard, where the window allows it. */
+  bottomOffset?: number;
   children: ReactNode;
 }
 
@@ -30,8 +35,10 @@ export function StepLayout({
   description,
   onBack,
   children,
+  ...keyboardProps
 }: StepLayoutProps) {
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 
   useAnnouncement(title);
   usePreventRemove(onBack !== undefined, ({ data: { action } }) => {
@@ -42,14 +49,14 @@ export function StepLayout({
   return (
     <Screen background="surface">
       <StackHeader onBack={onBack} />
-      <ScreenScrollView>
+      <ScreenScrollView {...(!isCompact && keyboardProps)}>
         <View style={styles.content}>
           <Animated.View
             entering={FadeIn.duration(DURATIONS_MS.medium)}
             style={styles.introduction}
           >
-            <Illustration name={illustration} size={72} />
-            <Text role="heading" variant="display">
+            {!isCompact && <Illustration name={illustration} size={72} />}
+            <Text role="heading" variant={isCompact ? 'title' : 'display'}>
               {title}
             </Text>
             <Text color="textSecondary">{description}</Text>
