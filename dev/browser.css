@@ -2,3 +2,8 @@
 div:has([role='dialog']) {
   overflow: clip !important;
 }
+
+/* A phone grows a multiline input with its text. */
+textarea {
+  field-sizing: content;
+}
