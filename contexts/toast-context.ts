@@ -11,6 +11,7 @@ export interface ToastOptions {
 interface ToastContextValue {
   /** Replaces the visible toast. */
   showToast: (options: ToastOptions) => void;
+  hideToast: () => void;
   /** Keeps toasts `offset` points above the screen's bottom edge. Returns the undo function. */
   addBottomOffset: (offset: number) => () => void;
 }

@@ -7,6 +7,8 @@ import { formatCardName } from './format-card';
 import { formatMoney } from './format-number';
 import { formatDate } from './format-time';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const STATUS_TAGS: Record<OrderStatus, { label: string; tone: Tone }> = {
   placed: { label: 'Placed', tone: 'primary' },
   accepted: { label: 'Accepted', tone: 'primary' },
@@ -56,10 +58,10 @@ export function listTimelineSteps({
     : [...reachedSteps, ...steps.filter((step) => !step.reachedAt)];
 }
 
-/** "2 × Beef Tacos, Churros", with no-break spaces around "×". */
+/** "2 × Beef Tacos, Churros". */
 export function formatItemList({ lines }: Order): string {
   return lines
-    .map(({ qty, itemName }) => (qty > 1 ? `${qty}\u00A0×\u00A0${itemName}` : itemName))
+    .map(({ qty, itemName }) => (qty > 1 ? [qty, '×', itemName].join(NO_BREAK_SPACE) : itemName))
     .join(', ');
 }
 
@@ -74,7 +76,7 @@ export function formatDateAndTotal(order: Order, now: Date): string {
 /** "Visa ···· 4242" or "Google Pay". */
 export function formatPaymentMethod({ card, paymentMethod }: Order): string {
   if (paymentMethod === 'google_pay') return 'Google Pay';
-  return card ? formatCardName(card) : 'Card';
+  return card ? formatCardName(card).replaceAll(' ', NO_BREAK_SPACE) : 'Card';
 }
 
 /** "Sam Rivera" is "Sam R.", and "Sam" stays "Sam". */

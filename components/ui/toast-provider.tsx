@@ -26,6 +26,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
         AccessibilityInfo.announceForAccessibility(options.message);
         setToast({ ...options });
       },
+      hideToast: () => setToast(null),
       addBottomOffset: (offset: number) => {
         const addedBar = { offset };
         setBars((currentBars) => [...currentBars, addedBar]);

@@ -9,7 +9,8 @@ import { buildCartLine, buildMenuItem } from '@/test/support/catalog-builders';
 import { devConsole } from '@/test/support/dev-servers';
 
 import { backend } from './support/backend';
-import { createDinerWithOrder, pressButton, updateOrder } from './support/orders';
+import { pressButton } from './support/controls';
+import { createDinerWithOrder, updateOrder } from './support/orders';
 import { renderApp, setOnline } from './support/render-app';
 
 async function openOrder(overrides: Partial<Order> = {}) {

@@ -1,5 +1,3 @@
-import { screen, userEvent } from '@testing-library/react-native';
-
 import type { Order } from '@/domain/schemas/order';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { createAccount } from '@/test/support/accounts';
@@ -22,8 +20,4 @@ export async function createDinerWithOrder(
 export async function updateOrder({ id }: Order, changes: Partial<Order>) {
   const statusTimes = changes.status && { statusTimes: { [changes.status]: new Date() } };
   await backend.firestore.doc(`orders/${id}`).set({ ...statusTimes, ...changes }, { merge: true });
-}
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
