@@ -10,14 +10,15 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { SPACING } from '@/constants/tokens';
 import type { MenuCategory } from '@/domain/schemas/menu';
 import { playHaptic } from '@/services/haptics';
+import { findActiveCategoryIndex, OFFSET_TOLERANCE } from '@/utils/active-category';
 import { listMenuRows } from '@/utils/menu-rows';
 import type { MenuRow } from '@/utils/menu-rows';
 
-/** A category becomes active when its heading is within this distance of the pinned header. */
-const ACTIVATION_DISTANCE = 48;
-
-/** Scroll offsets are rounded to pixels. */
-const OFFSET_TOLERANCE = 1;
+interface ScrollMetrics {
+  offset: number;
+  viewportHeight: number;
+  contentHeight: number;
+}
 
 interface MenuScrollLayout {
   /** The height of the header over the list, with its category bar. */
@@ -41,38 +42,35 @@ export function useMenuScroll(categories: MenuCategory[], layout: MenuScrollLayo
   const rows = listMenuRows(categories);
   const headerRowIndexes = rows.flatMap(({ type }, index) => (type === 'header' ? [index] : []));
 
-  function findTopCategoryIndex(list: FlashListRef<MenuRow>, offset: number): number {
-    const threshold =
-      offset + layout.pinnedHeight + ACTIVATION_DISTANCE - list.getFirstItemOffset();
-    const nextIndex = headerRowIndexes.findIndex(
-      (rowIndex) => (list.getLayout(rowIndex)?.y ?? Infinity) > threshold,
-    );
-    return nextIndex === -1 ? categories.length - 1 : Math.max(nextIndex - 1, 0);
-  }
-
-  function applyOffset(offset: number, isAtEnd: boolean) {
+  function applyScroll({ offset, viewportHeight, contentHeight }: ScrollMetrics) {
     setIsCollapsed(offset >= layout.collapseOffset);
     setIsBarPinned(offset >= layout.pinOffset - OFFSET_TOLERANCE);
 
-    const selection = selectionRef.current;
-    if (!listRef.current || selection.isScrolling) return;
-    const topIndex = findTopCategoryIndex(listRef.current, offset);
-    // The last categories can be too short to reach the header.
-    const endIndex = selection.index >= topIndex ? selection.index : categories.length - 1;
-    setActiveIndex(isAtEnd ? endIndex : topIndex);
+    const list = listRef.current;
+    if (!list || selectionRef.current.isScrolling) return;
+    const categoryOffsets = headerRowIndexes.map(
+      (rowIndex) =>
+        (list.getLayout(rowIndex)?.y ?? Infinity) + list.getFirstItemOffset() - layout.pinnedHeight,
+    );
+    setActiveIndex(
+      findActiveCategoryIndex({
+        categoryOffsets,
+        offset,
+        maxOffset: contentHeight - viewportHeight,
+        visibleHeight: viewportHeight - layout.pinnedHeight,
+        selectedIndex: selectionRef.current.index,
+      }),
+    );
   }
 
-  const handleScroll = useAnimatedScrollHandler(
-    ({ contentOffset, contentSize, layoutMeasurement }) => {
-      const maxOffset = contentSize.height - layoutMeasurement.height;
-      scrollOffset.set(contentOffset.y);
-      scheduleOnRN(
-        applyOffset,
-        contentOffset.y,
-        maxOffset > 0 && contentOffset.y >= maxOffset - OFFSET_TOLERANCE,
-      );
-    },
-  );
+  const handleScroll = useAnimatedScrollHandler((event) => {
+    scrollOffset.set(event.contentOffset.y);
+    scheduleOnRN(applyScroll, {
+      offset: event.contentOffset.y,
+      viewportHeight: event.layoutMeasurement.height,
+      contentHeight: event.contentSize.height,
+    });
+  });
 
   async function scrollToCategory(index: number) {
     const selection = { index, isScrolling: true };

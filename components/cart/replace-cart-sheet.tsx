@@ -23,7 +23,7 @@ export function ReplaceCartSheet({ restaurantName, ...sheetProps }: ReplaceCartS
       {...sheetProps}
       icon={shoppingIcon}
       title="Replace your cart?"
-      message={`A new cart at ${restaurantName} removes the ${itemCount} you have from ${cart.restaurant.name}.`}
+      message={`Your cart has ${itemCount} from ${cart.restaurant.name}. Ordering from ${restaurantName} will empty it.`}
       confirmLabel="Replace cart"
       cancelLabel="Keep my cart"
     />

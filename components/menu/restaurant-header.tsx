@@ -45,6 +45,10 @@ export function RestaurantHeader({
   const navigation = useNavigation();
   const backgroundStyle = useFadeInStyle(scrollOffset, collapseOffset);
   const titleStyle = useFadeInStyle(scrollOffset, collapseOffset + 1.5 * FADE_DISTANCE);
+  // The banner starts at the bottom of the photo and scrolls up into the header.
+  const bannerStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: Math.max(collapseOffset - scrollOffset.get(), 0) }],
+  }));
   const variant = isCollapsed ? 'fill' : 'floating';
 
   return (
@@ -72,7 +76,7 @@ export function RestaurantHeader({
             />
           )}
         </View>
-        <MenuOfflineBanner />
+        <MenuOfflineBanner style={bannerStyle} />
       </HeaderBlock>
       {categoryBar && (
         <View style={styles.barBackdrop}>

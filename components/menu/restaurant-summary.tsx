@@ -18,6 +18,9 @@ import { describeOpenStatus } from '@/utils/format-open-status';
 import { ModeTiles } from './mode-tiles';
 import { RestaurantInfoSheet } from './restaurant-info-sheet';
 
+/** A longer name uses the smaller heading size. */
+const MAX_DISPLAY_NAME_LENGTH = 24;
+
 export function RestaurantSummary({ restaurant }: { restaurant: Restaurant }) {
   const [isInfoOpen, setIsInfoOpen] = useState(false);
   const { location } = useLocation();
@@ -28,7 +31,10 @@ export function RestaurantSummary({ restaurant }: { restaurant: Restaurant }) {
 
   return (
     <Block>
-      <Text role="heading" variant="display">
+      <Text
+        role="heading"
+        variant={restaurant.name.length > MAX_DISPLAY_NAME_LENGTH ? 'title' : 'display'}
+      >
         {restaurant.name}
       </Text>
       <Text variant="small" color="textSecondary">

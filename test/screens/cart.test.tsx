@@ -4,16 +4,8 @@ import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { buildCartLine } from '@/test/support/catalog-builders';
 
-import {
-  PAD_THAI,
-  pressControl,
-  PROTEIN,
-  SATAY,
-  SHRIMP,
-  storeCart,
-  TOFU,
-  writeMenu,
-} from './support/menu';
+import { pressButton, pressControl } from './support/controls';
+import { PAD_THAI, PROTEIN, SATAY, SHRIMP, storeCart, TOFU, writeMenu } from './support/menu';
 import { renderApp, setOnline } from './support/render-app';
 
 const SATAY_LINE = buildCartLine(SATAY, { qty: 2 });
@@ -57,11 +49,11 @@ describe('totals', () => {
     await pressControl('radio', 'Other, Custom');
 
     fireEvent.changeText(screen.getByLabelText('Tip amount'), '500.01');
-    await pressControl('button', 'Set tip');
+    await pressButton('Set tip');
     expect(await screen.findByText('The largest tip is $500.00.')).toBeVisible();
 
     fireEvent.changeText(screen.getByLabelText('Tip amount'), '5,00');
-    await pressControl('button', 'Set tip');
+    await pressButton('Set tip');
     expect(await screen.findByLabelText('Tip, $5.00')).toBeVisible();
   });
 
@@ -70,7 +62,7 @@ describe('totals', () => {
     expect(screen.getByText('Add $4.50 to reach the $24.50 minimum')).toBeVisible();
     expect(getCheckoutButton()).toBeDisabled();
 
-    await pressControl('button', 'Increase quantity of Satay');
+    await pressButton('Increase quantity of Satay');
 
     expect(getCheckoutButton()).toBeEnabled();
   });
@@ -90,13 +82,13 @@ describe('totals', () => {
 describe('editing', () => {
   test("updates a line's options, note and quantity", async () => {
     await openCart(await writeMenu([PAD_THAI]), [PAD_THAI_LINE]);
-    fireEvent.press(await screen.findByRole('button', { name: /^Edit Pad Thai/, disabled: false }));
+    await pressButton(/^Edit Pad Thai/);
 
     await pressControl('radio', 'Tofu');
     fireEvent.changeText(screen.getByLabelText('Special instructions'), 'Extra 🌶️');
     const sheet = within(screen.getByLabelText('Pad Thai'));
     fireEvent.press(sheet.getByRole('button', { name: 'Increase quantity of Pad Thai' }));
-    await pressControl('button', 'Update, $29.00');
+    await pressButton('Update, $29.00');
 
     expect(screen.getByRole('button', { name: /^Edit / })).toHaveAccessibleName(
       'Edit Pad Thai, quantity 2, Tofu, Extra 🌶️',
@@ -105,10 +97,10 @@ describe('editing', () => {
 
   test('Undo restores a removed line with its note', async () => {
     await openCart(await writeMenu([PAD_THAI]), [PAD_THAI_LINE]);
-    await pressControl('button', 'Remove Pad Thai');
+    await pressButton('Remove Pad Thai');
     expect(screen.getByText('Your cart is empty')).toBeVisible();
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText('“No nuts”')).toBeVisible();
   });
@@ -138,7 +130,7 @@ describe('after the menu changed', () => {
     expect(await screen.findByText('Satay is sold out.')).toBeVisible();
     expect(getCheckoutButton()).toBeDisabled();
 
-    await pressControl('button', 'Remove Satay');
+    await pressButton('Remove Satay');
 
     expect(getCheckoutButton()).toBeEnabled();
   });
@@ -149,9 +141,9 @@ describe('after the menu changed', () => {
     expect(await screen.findByText('Pad Thai is no longer available with Shrimp.')).toBeVisible();
     expect(getCheckoutButton()).toBeDisabled();
 
-    await pressControl('button', 'Edit Pad Thai');
+    await pressButton('Edit Pad Thai');
     await pressControl('radio', 'Tofu');
-    await pressControl('button', 'Update, $14.50');
+    await pressButton('Update, $14.50');
 
     expect(getCheckoutButton()).toBeEnabled();
   });

@@ -8,7 +8,8 @@ import {
   buildOptionGroup,
 } from '@/test/support/catalog-builders';
 
-import { openRestaurant, pressControl, storeCart, writeMenu } from './support/menu';
+import { pressButton, pressControl } from './support/controls';
+import { openRestaurant, storeCart, writeMenu } from './support/menu';
 import { renderApp } from './support/render-app';
 
 // Every menu, option and cart row renders a Touchable.
@@ -30,7 +31,7 @@ function buildItems(itemCount: number) {
 
 async function countSearchRenders(itemCount: number) {
   await openRestaurant(await writeMenu(buildItems(itemCount)));
-  await pressControl('button', 'Search the menu');
+  await pressButton('Search the menu');
   return countRowRenders(/^Dish/, () =>
     fireEvent.changeText(screen.getByRole('searchbox'), 'curry'),
   );
@@ -46,7 +47,7 @@ test('typing in search renders as many rows for 400 items as for 40', async () =
 test('adding one of 400 items renders one row', async () => {
   await openRestaurant(await writeMenu(buildItems(400)));
 
-  expect(await countRowRenders(/^Dish/, () => pressControl('button', 'Add Dish 0'))).toBe(1);
+  expect(await countRowRenders(/^Dish/, () => pressButton('Add Dish 0'))).toBe(1);
 });
 
 test('picking one of 40 options renders one row', async () => {
@@ -56,7 +57,7 @@ test('picking one of 40 options renders one row', async () => {
   await openRestaurant(
     await writeMenu([buildMenuItem({ optionGroups: [buildOptionGroup({ options })] })]),
   );
-  await pressControl('button', 'Add Pad Thai');
+  await pressButton('Add Pad Thai');
 
   expect(await countRowRenders(/^Option/, () => pressControl('radio', 'Option 7'))).toBe(1);
 });
@@ -70,7 +71,5 @@ test('changing the quantity of one of 20 cart lines renders one row', async () =
   await renderApp({ path: 'cart' });
   await screen.findAllByText('Edit');
 
-  expect(
-    await countRowRenders(/^Edit/, () => pressControl('button', 'Increase quantity of Dish 0')),
-  ).toBe(1);
+  expect(await countRowRenders(/^Edit/, () => pressButton('Increase quantity of Dish 0'))).toBe(1);
 });

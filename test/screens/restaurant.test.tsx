@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import {
   buildCartLine,
@@ -7,15 +8,9 @@ import {
   buildOptionGroup,
 } from '@/test/support/catalog-builders';
 
-import { setDeviceTime } from './support/device';
-import {
-  openRestaurant,
-  PAD_THAI,
-  pressControl,
-  SATAY,
-  storeCart,
-  writeMenu,
-} from './support/menu';
+import { pressButton, pressControl } from './support/controls';
+import { pressHardwareBack, setDeviceTime } from './support/device';
+import { openRestaurant, PAD_THAI, SATAY, storeCart, writeMenu } from './support/menu';
 import { renderApp, setOnline } from './support/render-app';
 
 describe('summary', () => {
@@ -47,7 +42,7 @@ describe('summary', () => {
       await writeMenu([SATAY], { hours: [{ day: 5, open: '11:00', close: '21:00' }] }),
     );
 
-    await pressControl('button', 'Hours and info');
+    await pressButton('Hours and info');
 
     expect(screen.getByText('11:00 AM – 9:00 PM')).toBeVisible();
     expect(screen.getAllByText('Closed')).toHaveLength(6);
@@ -64,7 +59,7 @@ describe('menu', () => {
   test('the plus button adds an item without options in one tap', async () => {
     await openRestaurant(await writeMenu([SATAY]));
 
-    await pressControl('button', 'Add Satay');
+    await pressButton('Add Satay');
 
     expect(screen.getByRole('button', { name: 'Satay, $10.00, 1 in cart' })).toBeVisible();
     expect(screen.getByRole('button', { name: 'Checkout, $10.90' })).toBeEnabled();
@@ -80,11 +75,23 @@ describe('menu', () => {
   test('search matches descriptions without their accents', async () => {
     await openRestaurant(await writeMenu([PAD_THAI, SATAY]));
 
-    await pressControl('button', 'Search the menu');
+    await pressButton('Search the menu');
     fireEvent.changeText(screen.getByRole('searchbox'), 'JALAPENO');
 
     expect(screen.getByText('Satay')).toBeVisible();
     expect(screen.queryByText('Pad Thai')).toBeNull();
+  });
+
+  test('going back from search returns to the full menu', async () => {
+    await openRestaurant(await writeMenu([SATAY]));
+    await pressButton('Search the menu');
+    fireEvent.changeText(screen.getByRole('searchbox'), 'pizza');
+    expect(screen.getByText('No dishes match')).toBeVisible();
+
+    if (Platform.OS === 'android') pressHardwareBack();
+    else await pressButton('Close search');
+
+    expect(screen.getByText('Satay')).toBeVisible();
   });
 
   test('a 21st unit is refused with a message', async () => {
@@ -92,7 +99,7 @@ describe('menu', () => {
     await storeCart(restaurant, [buildCartLine(SATAY, { qty: 20 })]);
     await openRestaurant(restaurant);
 
-    await pressControl('button', 'Add Satay');
+    await pressButton('Add Satay');
 
     expect(screen.getByText(/has 20 of these/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Cart, 20 items' })).toBeOnTheScreen();
@@ -102,15 +109,15 @@ describe('menu', () => {
 describe('item', () => {
   test('Add is disabled until the required group has a pick (acceptance check 3)', async () => {
     await openRestaurant(await writeMenu([PAD_THAI]));
-    await pressControl('button', 'Add Pad Thai');
+    await pressButton('Add Pad Thai');
 
-    await pressControl('button', 'Add, $14.50');
+    fireEvent.press(screen.getByRole('button', { name: 'Add, $14.50' }));
     expect(screen.getByRole('button', { name: 'Add, $14.50' })).toBeDisabled();
     expect(screen.getByText('Protein: choose 1 to continue')).toBeVisible();
 
     await pressControl('radio', 'Shrimp, +$3.00');
-    await pressControl('button', 'Add, $17.50');
-    await pressControl('button', 'Cart, 1 item');
+    await pressButton('Add, $17.50');
+    await pressButton('Cart, 1 item');
     expect(await screen.findByLabelText('Subtotal, $17.50')).toBeVisible();
   });
 
@@ -118,7 +125,7 @@ describe('item', () => {
     const options = ['Egg', 'Lime', 'Basil'].map((name) => buildMenuOption({ name }));
     const extras = buildOptionGroup({ name: 'Extras', minPick: 0, maxPick: 2, options });
     await openRestaurant(await writeMenu([{ ...SATAY, optionGroups: [extras] }]));
-    await pressControl('button', 'Add Satay');
+    await pressButton('Add Satay');
 
     for (const { name } of options) await pressControl('checkbox', name);
 
@@ -128,11 +135,11 @@ describe('item', () => {
 
   test('closing with a typed note asks first and keeps the note', async () => {
     await openRestaurant(await writeMenu([PAD_THAI]));
-    await pressControl('button', 'Add Pad Thai');
+    await pressButton('Add Pad Thai');
     fireEvent.changeText(screen.getByLabelText('Special instructions'), 'No nuts');
 
-    await pressControl('button', 'Close');
-    await pressControl('button', 'Keep editing');
+    await pressButton('Close');
+    await pressButton('Keep editing');
 
     expect(screen.getByLabelText('Special instructions')).toHaveDisplayValue('No nuts');
     expect(screen.getByText('7/200')).toBeVisible();
@@ -143,21 +150,21 @@ describe('with a cart from another restaurant', () => {
   beforeEach(async () => {
     await storeCart(await writeMenu([SATAY]), [buildCartLine(SATAY)]);
     await openRestaurant(await writeMenu([PAD_THAI]));
-    await pressControl('button', 'Add Pad Thai');
+    await pressButton('Add Pad Thai');
     await pressControl('radio', 'Tofu');
-    await pressControl('button', 'Add, $14.50');
+    await pressButton('Add, $14.50');
   });
 
   test('confirming the prompt leaves only the new item (acceptance check 5)', async () => {
-    await pressControl('button', 'Replace cart');
-    await pressControl('button', 'Cart, 1 item');
+    await pressButton('Replace cart');
+    await pressButton('Cart, 1 item');
 
     expect(await screen.findByRole('button', { name: /^Edit Pad Thai/ })).toBeVisible();
     expect(screen.queryByText('Satay')).toBeNull();
   });
 
   test('declining the prompt keeps the cart', async () => {
-    await pressControl('button', 'Keep my cart');
+    await pressButton('Keep my cart');
     await renderApp({ path: 'cart' });
 
     expect(await screen.findByText('Satay')).toBeVisible();
@@ -168,7 +175,7 @@ describe('with a cart from another restaurant', () => {
 describe('offline', () => {
   test('a banner shows, and adding and Checkout are disabled (acceptance check 10)', async () => {
     await openRestaurant(await writeMenu([SATAY]));
-    await pressControl('button', 'Add Satay');
+    await pressButton('Add Satay');
 
     await setOnline(false);
 

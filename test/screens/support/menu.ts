@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { FulfillmentMode, NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
@@ -45,8 +45,4 @@ export async function storeCart(
 export async function openRestaurant({ id }: Restaurant) {
   await renderApp({ path: `restaurant/${id}` });
   await screen.findByRole('button', { name: 'Search the menu' });
-}
-
-export async function pressControl(role: string, name: string | RegExp) {
-  fireEvent.press(await screen.findByRole(role, { name }));
 }
