@@ -10,15 +10,15 @@ import type { OrderSchedule } from './slots';
 
 export const GOOGLE_PAY_ID = 'google_pay';
 
-type OrderTime = 'asap' | Date;
+export type OrderTime = 'asap' | Date;
 
 type PaymentChoice = { method: 'card'; card: PaymentMethod } | { method: 'google_pay' };
 
 type VehicleInput = Record<keyof Vehicle, string>;
 
 export interface CheckoutValues extends VehicleInput {
-  /** Null until the diner chooses, when ASAP is unavailable. */
-  time: OrderTime | null;
+  /** Applies while the cart has no slot. */
+  isAsap: boolean;
   /** Null until the diner chooses an address. */
   addressId: string | null;
   /** A card's id or `GOOGLE_PAY_ID`. Null until the diner chooses. */
@@ -28,6 +28,7 @@ export interface CheckoutValues extends VehicleInput {
 /** The form's values, resolved against the diner's addresses and cards. */
 export interface CheckoutChoices {
   mode: FulfillmentMode;
+  /** Null while the diner still has to choose. */
   time: OrderTime | null;
   vehicle: Vehicle | undefined;
   address: Address | undefined;

@@ -7,32 +7,25 @@ import { buildOrderInput } from '@/domain/order-input';
 import type { OrderPayment } from '@/domain/order-input';
 import { hasPriceChanged } from '@/domain/price-change';
 import type { PriceChange, PriceQuote } from '@/domain/price-change';
-import type { Cart } from '@/services/cart-store';
-import type { CheckoutPreferences } from '@/services/checkout-preferences';
 import { playHaptic } from '@/services/haptics';
 import type { CheckoutSheetName, OrderBlocker, OrderFailure } from '@/types/checkout';
 import { formatOrderFailure } from '@/utils/format-order-failure';
 
 import { useCartCheckOnFocus, useCheckedCart } from './use-checked-cart';
 import { useCheckoutForm } from './use-checkout-form';
+import type { CheckoutOptions } from './use-checkout-form';
 import { usePlaceOrder } from './use-order-request';
 
 const TIME_REJECTION_REASONS = ['restaurant_closed', 'not_accepting_orders', 'slot_unavailable'];
 
-export interface CheckoutOptions {
-  uid: string;
-  storedCart: Cart;
-  preferences: CheckoutPreferences;
-}
-
 export type Checkout = ReturnType<typeof useCheckout>;
 
-export function useCheckout({ uid, storedCart, preferences }: CheckoutOptions) {
+export function useCheckout(options: CheckoutOptions) {
+  const { uid, storedCart } = options;
   const cart = useCheckedCart(storedCart);
   const { restaurant } = cart;
-  // The stored mode, so that a mode that is no longer offered is not replaced silently.
-  const formState = useCheckoutForm({ uid, preferences, restaurant, mode: storedCart.mode });
-  const { form, choices, addressesQuery, cardsQuery } = formState;
+  const formState = useCheckoutForm(options, restaurant);
+  const { form, choices, setTime, addressesQuery, cardsQuery } = formState;
   const { placeOrder, isSending, isOutcomeUnknown } = usePlaceOrder(uid);
   const { acceptPrices } = useCartActions();
   const { showToast } = useToast();
@@ -58,7 +51,7 @@ export function useCheckout({ uid, storedCart, preferences }: CheckoutOptions) {
     });
     if (failure.outcome !== 'rejected') return;
     // The device's clock may still consider the rejected time valid.
-    if (TIME_REJECTION_REASONS.includes(failure.reason)) void form.setFieldValue('time', null);
+    if (TIME_REJECTION_REASONS.includes(failure.reason)) setTime(null);
     void Promise.all([cart.refresh(), addressesQuery.refetch(), cardsQuery.refetch()]);
   }
 

@@ -12,7 +12,7 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackHeader } from '@/components/ui/stack-header';
 import { SPACING } from '@/constants/tokens';
 import { useCheckout } from '@/hooks/use-checkout';
-import type { CheckoutOptions } from '@/hooks/use-checkout';
+import type { CheckoutOptions } from '@/hooks/use-checkout-form';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 import { AddressBlock } from './address-block';

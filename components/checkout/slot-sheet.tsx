@@ -15,7 +15,7 @@ import { formatTime } from '@/utils/format-time';
 const LARGE_FONT_SCALE = 1.3;
 
 export function SlotSheet({ checkout }: { checkout: Checkout }) {
-  const { choices, form, now, closeSheet } = checkout;
+  const { choices, now, setTime, closeSheet } = checkout;
   const { restaurant } = checkout.cart;
   const slots = listTimeSlots(restaurant, now);
   const [pressedSlot, setPressedSlot] = useState(findSlot(slots, choices.time) ?? slots[0] ?? null);
@@ -26,7 +26,7 @@ export function SlotSheet({ checkout }: { checkout: Checkout }) {
     slots.length === 0 ? 'No more times today' : 'That time has just passed. Choose another.';
 
   function confirmSlot() {
-    void form.setFieldValue('time', selectedSlot);
+    setTime(pressedSlot);
     closeSheet();
   }
 

@@ -13,7 +13,7 @@ import { describeTimeChoices, describeTimeNotice } from '@/utils/format-checkout
 import { describeOpenStatus } from '@/utils/format-open-status';
 
 export function TimeBlock({ checkout }: { checkout: Checkout }) {
-  const { cart, choices, form, now, openSheet } = checkout;
+  const { cart, choices, now, setTime, openSheet } = checkout;
   const status = describeOpenStatus(cart.restaurant, now);
   const { heading, asapTile, slotTile } = describeTimeChoices(cart.restaurant, choices, now);
   const notice = describeTimeNotice(cart.restaurant, choices, now);
@@ -34,9 +34,7 @@ export function TimeBlock({ checkout }: { checkout: Checkout }) {
     <Block>
       <SectionHeader title={heading} />
       <ChoiceGroup aria-label={heading}>
-        {asapTile && (
-          <ChoiceTile {...asapTile} onPress={() => void form.setFieldValue('time', 'asap')} />
-        )}
+        {asapTile && <ChoiceTile {...asapTile} onPress={() => setTime('asap')} />}
         <ChoiceTile {...slotTile} onPress={() => openSheet('time')} />
       </ChoiceGroup>
       {notice && <Banner {...notice} icon={clockIcon} style={styles.notice} />}

@@ -72,7 +72,7 @@ test('takes a guest from a ZIP code to a completed pickup order', async () => {
 test('orders a dish with one required option in 6 taps from Discover', async () => {
   const { account, page, consoleErrors } = await startVisit();
   await page.getByRole('tab', { name: 'Account' }).click();
-  await pressButton(page, /^Sign in/);
+  await pressButton(page, 'Sign in or sign up');
   await signInWithPassword(page, account);
   await page.getByRole('tab', { name: 'Discover' }).click();
   const getTapCount = await startTapCounter(page);

@@ -152,6 +152,16 @@ describe('a restaurant that is open from 11:00 to 21:00', () => {
     expect(await screen.findByText('Closed for today')).toBeOnTheScreen();
   });
 
+  test('keeps the chosen slot when the diner leaves Checkout and returns', async () => {
+    await openCheckoutAt('14:20');
+    await chooseFirstSlot();
+
+    await pressButton('Back');
+    await pressButton(/^Checkout/);
+
+    expect(await screen.findByRole('radio', { name: /^2:45 PM/ })).toBeChecked();
+  });
+
   test('asks for a new time instead of moving a slot that has passed', async () => {
     await openCheckoutAt('14:20');
     await chooseFirstSlot();
