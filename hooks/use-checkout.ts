@@ -28,7 +28,7 @@ export function useCheckout(options: CheckoutOptions) {
   const { form, choices, setTime, addressesQuery, cardsQuery } = formState;
   const { placeOrder, isSending, isOutcomeUnknown } = usePlaceOrder(uid);
   const { acceptPrices } = useCartActions();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
   const [sheetName, setSheetName] = useState<CheckoutSheetName | null>(null);
   const [priceChange, setPriceChange] = useState<PriceChange | null>(null);
   useCartCheckOnFocus(cart);
@@ -58,6 +58,7 @@ export function useCheckout(options: CheckoutOptions) {
   /** `quote` is the one on the pressed button. The server charges its total or nothing. */
   async function submitOrder(quote: PriceQuote, payment: OrderPayment) {
     Keyboard.dismiss();
+    hideToast();
     form.handleSubmit();
     acceptPrices(restaurant, quote.lines);
     const result = await placeOrder(

@@ -4,7 +4,7 @@ import { NativeModules, Platform } from 'react-native';
 
 import { createGooglePay } from './google-pay';
 
-// Registers the Kotlin modules, which exist only on Android, under the package's real JavaScript.
+// Registers the Kotlin modules, which exist only on Android, under the source that Metro bundles.
 jest.mock('@google/react-native-make-payment', () => {
   const reactNative = jest.requireActual('react-native');
   if (reactNative.Platform.OS === 'android') {
@@ -15,7 +15,7 @@ jest.mock('@google/react-native-make-payment', () => {
       },
     });
   }
-  return jest.requireActual('@google/react-native-make-payment');
+  return jest.requireActual('@google/react-native-make-payment/src');
 });
 
 const CONFIG = { gateway: 'example', gatewayMerchantId: 'merchant-1' };

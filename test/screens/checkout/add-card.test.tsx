@@ -46,7 +46,7 @@ describe('a new card', () => {
 
     await fillFields({ 'Card number': '378282246310005' });
 
-    expect(screen.getByText('American Express')).toBeOnTheScreen();
+    expect(screen.getByText('Amex')).toBeOnTheScreen();
     expect(screen.getByLabelText('Card number')).toHaveDisplayValue('3782 822463 10005');
   });
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillFields, pressButton } from '../support/controls';
 import { closeApp } from '../support/render-app';
@@ -44,6 +44,7 @@ describe('curbside', () => {
     await openCheckout(await createCurbsideScenario());
 
     await fillFields({ Make: 'Subaru', Color: '  ' });
+    fireEvent(screen.getByLabelText('Color'), 'blur');
 
     expect(await screen.findByText('Enter the color')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /^Place order/ })).toBeDisabled();
