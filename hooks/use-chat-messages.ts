@@ -1,13 +1,12 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
+import { MESSAGE_PAGE_SIZE } from '@/constants/chat';
 import { useDependencies } from '@/contexts/dependencies-context';
 import type { ChatMessage } from '@/domain/schemas/chat-message';
 import type { Order } from '@/domain/schemas/order';
 import { fetchMessages, subscribeToMessages } from '@/services/chat';
 import { getDinerQueryKey } from '@/services/query-client';
-
-export const MESSAGE_PAGE_SIZE = 50;
 
 const getMessagesKey = (uid: string, orderId: string) => getDinerQueryKey(uid, 'chat', orderId);
 

@@ -58,7 +58,7 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
           label="ZIP code"
           mask={ZIP_MASK}
           hint={zipMatch ? `${zipMatch.city}, ${zipMatch.state}` : 'Sets the city'}
-          error={zipMatch === null ? 'Address not found. Check the ZIP code' : undefined}
+          error={zipMatch === null ? 'Address not found' : undefined}
           autoComplete="postal-code"
           inputMode="numeric"
           returnKeyType="next"

@@ -60,7 +60,7 @@ export function Conversation({ order }: { order: Order }) {
       style={styles.container}
     >
       <StackHeader title={`Order ${order.number}`}>
-        {!isOnline && <OfflineBanner message="Reconnect to send messages and get replies." />}
+        {!isOnline && <OfflineBanner message="Reconnect to chat." />}
         {isOnline && chat.isInterrupted && (
           <Banner title="Reconnecting…" message="Some messages may be missing." />
         )}

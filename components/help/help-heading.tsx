@@ -14,7 +14,10 @@ export function HelpHeading() {
         <Text role="heading" variant="title">
           How can we help?
         </Text>
-        <Text color="textSecondary">{`We’re here seven days a week,\n${hours}.`}</Text>
+        <Text color="textSecondary">We’re here seven days a week.</Text>
+        <Text variant="smallStrong" color="textSecondary">
+          {hours}
+        </Text>
       </View>
       <Illustration name="bell" size={64} />
     </View>
@@ -23,5 +26,5 @@ export function HelpHeading() {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
-  labels: { flex: 1 },
+  labels: { flex: 1, gap: 2 },
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { subDays } from 'date-fns/subDays';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
@@ -9,6 +9,7 @@ import { buildRestaurant } from '@/test/support/catalog-builders';
 import { buildOrder, writeOrder } from '@/test/support/order-builders';
 
 import { backend } from './support/backend';
+import { pressButton, pressControl } from './support/controls';
 import { renderApp } from './support/render-app';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
@@ -30,10 +31,6 @@ async function createDiner(...orderFields: Partial<Order>[]) {
   );
   await Promise.all(orders.map((order) => writeOrder(backend.firestore, order)));
   return { account, orders };
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('opens the chat with the active order’s number prefilled (acceptance check 11)', async () => {
@@ -64,7 +61,7 @@ test('lets a diner with several orders pick one', async () => {
   await renderApp({ account, path: 'help' });
 
   await pressButton('Change order');
-  fireEvent.press(await screen.findByRole('radio', { name: /^Order PAST22/ }));
+  await pressControl('radio', /^Order PAST22/);
 
   expect(await screen.findByRole('button', { name: /About order PAST22/ })).toBeOnTheScreen();
 });
