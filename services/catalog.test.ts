@@ -36,6 +36,16 @@ test.each([
   expect(results.map(({ id }) => id).sort()).toEqual(innerRing.map(({ id }) => id).sort());
 });
 
+test('skips a malformed restaurant and lists the others', async () => {
+  const center = { lat: 10, lng: 10 };
+  const restaurant = buildRestaurant(center);
+  await writeRestaurant(admin.firestore, restaurant);
+  await writeRestaurant(admin.firestore, buildRestaurant({ ...center, taxRate: 9 }));
+  jest.spyOn(console, 'warn').mockImplementation();
+
+  expect(await fetchNearbyRestaurants(connection, center)).toEqual([restaurant]);
+});
+
 test('orders the categories of a menu by their sort field', async () => {
   const restaurant = buildRestaurant({ lat: 0, lng: 0 });
   const categories = [

@@ -19,6 +19,7 @@ import { restaurantSchema } from '@/domain/schemas/restaurant';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { parseSnapshot } from '@/domain/snapshot';
 
+import { logBackgroundError } from './errors';
 import type { FirebaseConnection } from './firebase';
 
 // Every read is `FromServer`: offline, `getDocs` resolves empty instead of rejecting.
@@ -38,7 +39,15 @@ export async function fetchNearbyRestaurants(
       where('lng', '<=', maxLng),
     ),
   );
-  const restaurants = docs.map((snapshot) => parseSnapshot(restaurantSchema, snapshot));
+  const restaurants = docs.flatMap((snapshot) => {
+    try {
+      return parseSnapshot(restaurantSchema, snapshot);
+    } catch (error) {
+      // One malformed document must not hide every other restaurant in range.
+      logBackgroundError(error);
+      return [];
+    }
+  });
   return selectNearbyRestaurants(restaurants, center);
 }
 

@@ -54,8 +54,7 @@ function createLabel(name: string, position: Leaflet.LatLng, color: string) {
 export function createBasemapLayer(basemap: Basemap, palette: typeof LIGHT_PALETTE) {
   const features = Leaflet.geoJSON(basemap, {
     interactive: false,
-    filter: ({ properties }) =>
-      properties.layer !== 'place' || ['city', 'town'].includes(properties.class),
+    filter: ({ properties }) => properties.layer !== 'place' || properties.class === 'city',
     style: (feature) => getFeatureStyle(feature, palette),
     pointToLayer: ({ properties }, position) =>
       createLabel(properties.name, position, palette.label),
