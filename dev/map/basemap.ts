@@ -1,9 +1,8 @@
-import type { Feature, FeatureCollection } from 'geojson';
 import * as Leaflet from 'leaflet';
 
 import { FONT_FAMILIES } from '@/constants/tokens';
 
-export type Basemap = FeatureCollection & { attribution?: string };
+export type Basemap = GeoJSON.FeatureCollection & { attribution?: string };
 
 export const LIGHT_PALETTE = {
   land: '#EFECE6',
@@ -29,7 +28,7 @@ function getFillStyle(fillColor: string) {
   return { fillColor, fillOpacity: 1, stroke: false, interactive: false };
 }
 
-function getFeatureStyle(feature: Feature | undefined, palette: typeof LIGHT_PALETTE) {
+function getFeatureStyle(feature: GeoJSON.Feature | undefined, palette: typeof LIGHT_PALETTE) {
   const { layer, class: roadClass } = feature?.properties ?? {};
   if (layer === 'road') {
     const color = roadClass === 'motorway' ? palette.motorway : palette.road;
