@@ -47,9 +47,10 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    flexWrap: 'wrap',
+    columnGap: SPACING.md,
     marginTop: -TARGET_OVERFLOW,
     marginBottom: SPACING.sm - TARGET_OVERFLOW,
   },
-  labels: { flex: 1, paddingVertical: TARGET_OVERFLOW },
+  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: TARGET_OVERFLOW },
 });
