@@ -1,12 +1,8 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/text';
-import { useToast } from '@/contexts/toast-context';
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MINUTES } from '@/domain/schemas/sign-in';
-import { useRequestSignInCode, useSignInWithCode } from '@/hooks/use-sign-in';
-import { playHaptic } from '@/services/haptics';
 import { SignInCodeError } from '@/services/sign-in';
 import type { CodeChallenge } from '@/services/sign-in';
 
@@ -14,6 +10,7 @@ import { CodeInput } from './code-input';
 import { ResendControl } from './resend-control';
 import { SignInNotice } from './sign-in-notice';
 import { StepLayout } from './step-layout';
+import { useCodeEntry } from './use-code-entry';
 
 interface CodeStepProps {
   title: string;
@@ -25,44 +22,11 @@ interface CodeStepProps {
 }
 
 export function CodeStep({ title, initialChallenge, onBack, onVerified, children }: CodeStepProps) {
-  const { showToast } = useToast();
-  const [challenge, setChallenge] = useState(initialChallenge);
-  const [code, setCode] = useState('');
-  const signIn = useSignInWithCode();
-  const resend = useRequestSignInCode();
-  const { email, challengeId } = challenge;
-
-  function submitCode(completeCode: string) {
-    signIn.mutate(
-      { email, challengeId, code: completeCode },
-      {
-        onSuccess: () => onVerified?.(),
-        onError: (error) => {
-          playHaptic('error');
-          // After a network failure the code may be correct, so it stays for a retry.
-          if (error instanceof SignInCodeError) setCode('');
-        },
-      },
-    );
-  }
-
-  function changeCode(nextCode: string) {
-    if (signIn.isPending || resend.isPending || nextCode === code) return;
-    setCode(nextCode);
-    if (nextCode.length === SIGN_IN_CODE_LENGTH) submitCode(nextCode);
-    else signIn.reset();
-  }
-
-  function resendCode() {
-    setCode('');
-    signIn.reset();
-    resend.mutate(email, {
-      onSuccess: (nextChallenge) => {
-        setChallenge(nextChallenge);
-        showToast({ tone: 'success', message: 'We sent a new code. Use the newest e-mail.' });
-      },
-    });
-  }
+  const { challenge, code, signIn, resend, changeCode, submitCode, resendCode } = useCodeEntry(
+    initialChallenge,
+    onVerified,
+  );
+  const { email, challengeId, resendAfterSeconds } = challenge;
 
   function getProgressMessage() {
     if (signIn.isPending) return 'Checking your code…';
@@ -92,8 +56,8 @@ export function CodeStep({ title, initialChallenge, onBack, onVerified, children
       />
       <View style={styles.actions}>
         <ResendControl
-          key={challengeId}
-          delaySeconds={challenge.resendAfterSeconds}
+          key={`${challengeId}:${resendAfterSeconds}`}
+          delaySeconds={resendAfterSeconds}
           progressMessage={getProgressMessage()}
           onResend={resendCode}
         />

@@ -8,7 +8,6 @@ import { useCountdown } from '@/hooks/use-countdown';
 import { useTheme } from '@/hooks/use-theme';
 
 interface ResendControlProps {
-  /** Under a minute. */
   delaySeconds: number;
   /** Replaces the timer and the button while a request is in flight. */
   progressMessage?: string;
@@ -28,10 +27,14 @@ export function ResendControl({ delaySeconds, progressMessage, onResend }: Resen
     <View style={styles.status}>
       {progressMessage && <ActivityIndicator aria-hidden color={colors.primary} />}
       <Text variant="small" color="textSecondary" isTabular style={styles.message}>
-        {progressMessage ?? `Send a new code in 0:${String(remainingSeconds).padStart(2, '0')}`}
+        {progressMessage ?? `Send a new code in ${formatCountdown(remainingSeconds)}`}
       </Text>
     </View>
   );
+}
+
+function formatCountdown(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
 }
 
 const styles = StyleSheet.create({

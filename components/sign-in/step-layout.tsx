@@ -38,7 +38,8 @@ export function StepLayout({
   ...keyboardProps
 }: StepLayoutProps) {
   const navigation = useNavigation();
-  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
 
   useAnnouncement(title);
   usePreventRemove(onBack !== undefined, ({ data: { action } }) => {

@@ -18,6 +18,7 @@ const CODE_LABEL = '6-digit code';
 const NEW_PASSWORD = 'a new password';
 
 const generateEmail = () => `${randomUUID()}@example.com`;
+const getWrongCode = (code: string) => (code === '000000' ? '111111' : '000000');
 
 async function openSignIn(email: string) {
   await renderApp({ path: 'account' });
@@ -82,9 +83,12 @@ test.each([
   expect(await screen.findByText(/^That e-mail and password don’t match/)).toBeOnTheScreen();
 });
 
-test('directs an unverified account to the code', async () => {
+test.each([
+  ['an unverified user', false],
+  ['a verified user with no profile', true],
+])('directs %s to the code', async (_description, emailVerified) => {
   const email = generateEmail();
-  await backend.auth.createUser({ email, password: NEW_PASSWORD });
+  await backend.auth.createUser({ email, emailVerified, password: NEW_PASSWORD });
   await openSignIn(email);
 
   await submitPassword(NEW_PASSWORD);
@@ -124,10 +128,22 @@ test('asks a diner with no name for one before Checkout', async () => {
 test('clears a wrong code and says how many attempts remain', async () => {
   const code = await openCodeStep();
 
-  await fillFields({ [CODE_LABEL]: code === '000000' ? '111111' : '000000' });
+  await fillFields({ [CODE_LABEL]: getWrongCode(code) });
 
   expect(await screen.findByText('That code isn’t right. 4 attempts left.')).toBeOnTheScreen();
   expect(screen.getByLabelText(CODE_LABEL)).toHaveDisplayValue('');
+});
+
+test('extends the resend timer to the end of a lock', async () => {
+  setDeviceTime(new Date());
+  const wrongCode = getWrongCode(await openCodeStep());
+
+  for (const message of [/4 attempts/, /3 attempts/, /2 attempts/, /1 attempt/, /in 15 minutes/]) {
+    await fillFields({ [CODE_LABEL]: wrongCode });
+    await screen.findByText(message);
+  }
+
+  expect(await screen.findByText('Send a new code in 15:00')).toBeOnTheScreen();
 });
 
 test('retries the entered code after a network failure', async () => {
