@@ -6,11 +6,11 @@ import { ACTIVE_ORDER_STATUSES, isOrderActive } from '@/domain/order-status';
 import { orderSchema } from '@/domain/schemas/order';
 import { parseSnapshot } from '@/domain/snapshot';
 
-import { getCardsRef } from '../cards/saved-cards';
+import { getCardsReference } from '../cards/saved-cards';
 import type { Dependencies } from '../dependencies';
 import { requireVerifiedUid } from '../requests';
 import type { HandlerRequest } from '../requests';
-import { getDeletionRef } from './deletion-record';
+import { getDeletionReference } from './deletion-record';
 import type { DeletionRecord } from './deletion-record';
 import { eraseAccount } from './erase-account';
 
@@ -27,26 +27,26 @@ export async function deleteAccount(
 ): Promise<DeleteAccountResult> {
   const { firestore, getNow } = dependencies;
   const uid = requireVerifiedUid(request);
-  const profileRef = firestore.doc(`users/${uid}`);
-  const deletionRef = getDeletionRef(firestore, uid);
+  const profileReference = firestore.doc(`users/${uid}`);
+  const deletionReference = getDeletionReference(firestore, uid);
 
   const refusalReason = await firestore.runTransaction(async (transaction) => {
-    const deletion = await transaction.get(deletionRef);
+    const deletion = await transaction.get(deletionReference);
     if (deletion.exists) return undefined;
 
-    const profile = await transaction.get(profileRef);
+    const profile = await transaction.get(profileReference);
     if (!profile.exists) throw new HttpsError('permission-denied', `User ${uid} does not exist`);
 
     const reason = await findRefusalReason(dependencies, transaction, uid);
     if (reason) return reason;
 
-    const cards = await transaction.get(getCardsRef(firestore, uid));
+    const cards = await transaction.get(getCardsReference(firestore, uid));
     const record: DeletionRecord = {
       email: profile.get('email'),
       gatewayTokens: cards.docs.map((card) => card.get('gatewayToken')),
       attemptedAt: getNow(),
     };
-    transaction.create(deletionRef, record).delete(profileRef);
+    transaction.create(deletionReference, record).delete(profileReference);
     return undefined;
   });
   if (refusalReason) return { outcome: 'rejected', reason: refusalReason };

@@ -13,6 +13,6 @@ export const deletionRecordSchema = z.object({
 });
 export type DeletionRecord = z.infer<typeof deletionRecordSchema>;
 
-export function getDeletionRef(firestore: Firestore, uid: string): DocumentReference {
+export function getDeletionReference(firestore: Firestore, uid: string): DocumentReference {
   return firestore.collection(DELETIONS_COLLECTION).doc(uid);
 }

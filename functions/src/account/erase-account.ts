@@ -7,9 +7,13 @@ import { DELETED_USER_ID } from '@/domain/account';
 import type { Order } from '@/domain/schemas/order';
 
 import type { Dependencies } from '../dependencies';
-import { getSignInRecordRef } from '../sign-in/sign-in-record';
+import { getSignInRecordReference } from '../sign-in/sign-in-record';
 import { deleteAuthUser } from './auth-users';
-import { deletionRecordSchema, DELETIONS_COLLECTION, getDeletionRef } from './deletion-record';
+import {
+  deletionRecordSchema,
+  DELETIONS_COLLECTION,
+  getDeletionReference,
+} from './deletion-record';
 
 const PAGE_SIZE = 50;
 const RETRY_DELAY_MINUTES = 2;
@@ -28,19 +32,19 @@ export async function resumeAccountDeletions(dependencies: Dependencies): Promis
 /** Every step is idempotent. A failure is logged, and leaves the deletion record for a retry. */
 export async function eraseAccount(dependencies: Dependencies, uid: string): Promise<void> {
   const { auth, firestore, getNow, paymentGateway } = dependencies;
-  const deletionRef = getDeletionRef(firestore, uid);
+  const deletionReference = getDeletionReference(firestore, uid);
   const queryOwnedDocuments = (path: string) =>
     firestore.collection(path).where('userId', '==', uid);
 
   try {
-    const deletion = await deletionRef.get();
+    const deletion = await deletionReference.get();
     if (!deletion.exists) return;
     const { email, gatewayTokens } = deletionRecordSchema.parse(deletion.data());
-    await deletionRef.update({ attemptedAt: getNow() });
+    await deletionReference.update({ attemptedAt: getNow() });
 
     await firestore.recursiveDelete(firestore.doc(`users/${uid}`));
     await deleteAuthUser(auth, uid);
-    await getSignInRecordRef(dependencies, email).delete();
+    await getSignInRecordReference(dependencies, email).delete();
     await processUntilEmpty(queryOwnedDocuments('paymentAttempts'), ({ ref }) => ref.delete());
     await processUntilEmpty(queryOwnedDocuments('orders'), (order) =>
       anonymizeOrder(firestore, order),
@@ -48,7 +52,7 @@ export async function eraseAccount(dependencies: Dependencies, uid: string): Pro
     await Promise.all(
       gatewayTokens.map((gatewayToken) => paymentGateway.detachCard({ userId: uid, gatewayToken })),
     );
-    await deletionRef.delete();
+    await deletionReference.delete();
   } catch (error) {
     logger.error(`eraseAccount failed for uid ${uid}`, error);
   }

@@ -13,7 +13,7 @@ import { parseSnapshot } from '@/domain/snapshot';
 import type { Dependencies } from '../dependencies';
 import { parseRequestData, requireDiner } from '../requests';
 import type { HandlerRequest } from '../requests';
-import { getCardsRef, updateSavedCards } from './saved-cards';
+import { getCardsReference, updateSavedCards } from './saved-cards';
 
 const PAYMENT_METHOD_ID_NAMESPACE = '5d0c7d5e-3f0b-4c58-9a57-0b6f2f6f8e41';
 
@@ -54,7 +54,9 @@ export async function removeCard(
   const { id: userId } = await requireDiner(dependencies, request);
   const { paymentMethodId } = parseRequestData(cardReferenceSchema, request);
 
-  const snapshot = await getCardsRef(dependencies.firestore, userId).doc(paymentMethodId).get();
+  const snapshot = await getCardsReference(dependencies.firestore, userId)
+    .doc(paymentMethodId)
+    .get();
   if (!snapshot.exists) return;
 
   // The document holds the only copy of the token, so it must outlive a failed detachCard.

@@ -9,7 +9,7 @@ import { parseSnapshot } from '@/domain/snapshot';
 
 import type { Dependencies } from '../dependencies';
 
-export function getCardsRef(firestore: Firestore, userId: string): CollectionReference {
+export function getCardsReference(firestore: Firestore, userId: string): CollectionReference {
   return firestore.collection(`users/${userId}/paymentMethods`);
 }
 
@@ -22,7 +22,7 @@ export async function updateSavedCards(
   userId: string,
   getNextCards: (cards: PaymentMethod[]) => PaymentMethod[],
 ): Promise<void> {
-  const cardsRef = getCardsRef(firestore, userId);
+  const cardsReference = getCardsReference(firestore, userId);
 
   await firestore.runTransaction(async (transaction) => {
     const profile = await transaction.get(firestore.doc(`users/${userId}`));
@@ -31,16 +31,20 @@ export async function updateSavedCards(
     // This write serializes the change with other card changes and with deleteAccount, so the
     // query needs no range lock, which the emulator would extend to the cards of every diner.
     transaction.update(profile.ref, { cardListVersion: FieldValue.increment(1) });
-    const snapshot = await cardsRef.get();
+    const snapshot = await cardsReference.get();
     const cards = snapshot.docs.map((card) => parseSnapshot(paymentMethodSchema, card));
     const nextCards = getNextCards(cards);
     const defaultCard = selectDefaultCard(nextCards, getNow());
 
     for (const { id } of cards) {
-      if (!nextCards.some((card) => card.id === id)) transaction.delete(cardsRef.doc(id));
+      if (!nextCards.some((card) => card.id === id)) transaction.delete(cardsReference.doc(id));
     }
     for (const { id, ...fields } of nextCards) {
-      transaction.set(cardsRef.doc(id), { ...fields, userId, isDefault: id === defaultCard?.id });
+      transaction.set(cardsReference.doc(id), {
+        ...fields,
+        userId,
+        isDefault: id === defaultCard?.id,
+      });
     }
   });
 }

@@ -21,11 +21,11 @@ export async function applyCallerRateLimit(
   const windowIndex = Math.floor(now.getTime() / WINDOW_MS);
   const expiresAt = new Date((windowIndex + 1) * WINDOW_MS);
   const counterId = computeKeyedHash(dependencies, `${getCallerAddress(request)}:${windowIndex}`);
-  const counterRef = dependencies.firestore.doc(`rateLimits/${counterId}`);
+  const counterReference = dependencies.firestore.doc(`rateLimits/${counterId}`);
 
   // The read follows the increment, so concurrent requests can overcount but never undercount.
-  await counterRef.set({ requestCount: FieldValue.increment(1), expiresAt }, { merge: true });
-  const counter = await counterRef.get();
+  await counterReference.set({ requestCount: FieldValue.increment(1), expiresAt }, { merge: true });
+  const counter = await counterReference.get();
 
   if (counter.get('requestCount') <= MAX_CALLER_REQUEST_COUNT) return undefined;
   return buildRefusal('rate_limited', expiresAt, now);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Auth, UserRecord } from 'firebase-admin/auth';
 
 import { deleteAuthUser, findAuthUser } from '../account/auth-users';
-import { getDeletionRef } from '../account/deletion-record';
+import { getDeletionReference } from '../account/deletion-record';
 import type { Dependencies } from '../dependencies';
 
 /**
@@ -37,7 +37,7 @@ async function resolveUserWithoutProfile(
   email: string,
 ): Promise<string> {
   const { auth, firestore } = dependencies;
-  const deletion = await getDeletionRef(firestore, uid).get();
+  const deletion = await getDeletionReference(firestore, uid).get();
   if (!emailVerified || deletion.exists) {
     await deleteAuthUser(auth, uid);
     return createAccount(dependencies, email);

@@ -30,7 +30,10 @@ export interface RecordUpdate<Result> {
   changes?: Partial<SignInRecord>;
 }
 
-export function getSignInRecordRef(dependencies: Dependencies, email: string): DocumentReference {
+export function getSignInRecordReference(
+  dependencies: Dependencies,
+  email: string,
+): DocumentReference {
   return dependencies.firestore.doc(`signInCodes/${computeKeyedHash(dependencies, email)}`);
 }
 
@@ -40,16 +43,16 @@ export function updateSignInRecord<Result>(
   email: string,
   getUpdate: (record: SignInRecord, now: Date) => RecordUpdate<Result>,
 ): Promise<Result> {
-  const recordRef = getSignInRecordRef(dependencies, email);
+  const recordReference = getSignInRecordReference(dependencies, email);
 
   return dependencies.firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(recordRef);
+    const snapshot = await transaction.get(recordReference);
     const record = signInRecordSchema.parse(snapshot.data() ?? {});
     const now = dependencies.getNow();
     const { result, changes } = getUpdate(record, now);
     if (changes) {
       const expiresAt = addHours(now, RECORD_RETENTION_HOURS);
-      transaction.set(recordRef, { ...record, ...changes, expiresAt });
+      transaction.set(recordReference, { ...record, ...changes, expiresAt });
     }
     return result;
   });

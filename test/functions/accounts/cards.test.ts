@@ -1,5 +1,5 @@
 import { addCard, removeCard, setDefaultCard } from '@/functions/src/cards/card-handlers';
-import { getCardsRef } from '@/functions/src/cards/saved-cards';
+import { getCardsReference } from '@/functions/src/cards/saved-cards';
 import { buildCallerRequest, createAccount } from '@/test/support/accounts';
 
 import { createAccountContext } from './account-context';
@@ -16,13 +16,13 @@ beforeEach(async () => {
 afterEach(() => context.close());
 
 async function listCards() {
-  const cards = await getCardsRef(context.dependencies.firestore, uid).get();
+  const cards = await getCardsReference(context.dependencies.firestore, uid).get();
   return cards.docs.map((card) => card.data());
 }
 
 async function listDefaultCardIds() {
-  const cardsRef = getCardsRef(context.dependencies.firestore, uid);
-  const cards = await cardsRef.where('isDefault', '==', true).get();
+  const cardsReference = getCardsReference(context.dependencies.firestore, uid);
+  const cards = await cardsReference.where('isDefault', '==', true).get();
   return cards.docs.map((card) => card.id);
 }
 

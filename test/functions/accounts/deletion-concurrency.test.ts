@@ -1,6 +1,6 @@
 import { deleteAccount } from '@/functions/src/account/delete-account';
 import { addCard, removeCard, setDefaultCard } from '@/functions/src/cards/card-handlers';
-import { getCardsRef } from '@/functions/src/cards/saved-cards';
+import { getCardsReference } from '@/functions/src/cards/saved-cards';
 import { markArrived } from '@/functions/src/orders/mark-arrived';
 import { placeOrder } from '@/functions/src/orders/place-order';
 import { resolveOrderRequest } from '@/functions/src/orders/resolve-order-request';
@@ -74,7 +74,7 @@ test('keeps no card when a deletion commits during addCard', async () => {
   await expect(context.saveCard(uid)).rejects.toMatchObject({ code: 'permission-denied' });
 
   expect(context.gateway.listAttachedTokens(uid)).toEqual([]);
-  expect(await getCardsRef(firestore, uid).listDocuments()).toEqual([]);
+  expect(await getCardsReference(firestore, uid).listDocuments()).toEqual([]);
 });
 
 test.each(
