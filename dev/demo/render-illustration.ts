@@ -7,10 +7,10 @@ import { LIGHT_COLORS } from '@/constants/tokens';
 import { PROJECT_ROOT } from '@/dev/paths';
 
 const ILLUSTRATION_DIRECTORIES = ['assets/illustrations', 'dev/demo/illustrations'];
-const TINTS = ['mintTint', 'yellowTint', 'blueTint', 'peachTint', 'pinkTint'] as const;
+const TINTS = ['blueTint', 'pinkTint', 'yellowTint', 'peachTint', 'mintTint'] as const;
 
-/** In pixels. The centered 256-pixel illustration stays whole in any crop from 1:1 to 2.5:1. */
-const CANVAS_SIZE = { width: 680, height: 440 };
+/** In pixels. The centered 256-pixel illustration stays whole in any crop from 1:1 to 3:1. */
+const CANVAS_SIZE = { width: 840, height: 440 };
 
 /** Returns a JPEG of the illustration. Consecutive `tintIndex` values give different backgrounds. */
 export function renderIllustration(illustrationName: string, tintIndex: number): Promise<Buffer> {
