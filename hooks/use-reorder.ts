@@ -3,20 +3,40 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useCart, useCartActions } from '@/contexts/cart-context';
+import { useDependencies } from '@/contexts/dependencies-context';
 import { useToast } from '@/contexts/toast-context';
 import { getLineKey } from '@/domain/cart';
 import type { CartLine } from '@/domain/schemas/cart';
 import type { Order } from '@/domain/schemas/order';
 import type { Restaurant } from '@/domain/schemas/restaurant';
+import { listAddresses } from '@/services/addresses';
+import type { Cart } from '@/services/cart-store';
+import { readCheckoutPreferences, saveCheckoutPreferences } from '@/services/checkout-preferences';
+import type { CheckoutPreferences } from '@/services/checkout-preferences';
+import { logBackgroundError } from '@/services/errors';
 import { playHaptic } from '@/services/haptics';
+import { matchFulfillment } from '@/utils/reorder-fulfillment';
+import type { ReorderFulfillment } from '@/utils/reorder-fulfillment';
 
 import { useFetchCurrentMenu } from './use-menu';
 import { useOpenCheckout } from './use-open-checkout';
 
 const MUTATION_KEY = ['reorder'];
 
+interface ReorderPlan extends ReorderFulfillment {
+  restaurant: Restaurant;
+  preferences: CheckoutPreferences;
+}
+
 function serializeLines(lines: CartLine[]): string {
   return JSON.stringify(lines.map((line) => [getLineKey(line), line.qty]));
+}
+
+function hasSameContents(cart: Cart, order: Order): boolean {
+  return (
+    cart.restaurant.id === order.restaurantId &&
+    serializeLines(cart.lines) === serializeLines(order.lines)
+  );
 }
 
 /**
@@ -24,6 +44,7 @@ function serializeLines(lines: CartLine[]): string {
  * changed on the menu. Replacing a cart with other contents waits for `confirmReplacement`.
  */
 export function useReorder(order: Order) {
+  const { connection } = useDependencies();
   const cart = useCart();
   const { replaceCart } = useCartActions();
   const { showToast } = useToast();
@@ -31,40 +52,49 @@ export function useReorder(order: Order) {
   const fetchCurrentMenu = useFetchCurrentMenu();
   const openCheckout = useOpenCheckout();
   const isAnyReorderPending = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const [pendingRestaurant, setPendingRestaurant] = useState<Restaurant>();
-  const menuMutation = useMutation({ mutationKey: MUTATION_KEY, mutationFn: fetchCurrentMenu });
+  const [pendingPlan, setPendingPlan] = useState<ReorderPlan>();
+  const planMutation = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: async () => {
+      const [{ restaurant }, addresses, preferences] = await Promise.all([
+        fetchCurrentMenu(order.restaurantId),
+        order.mode === 'delivery' ? listAddresses(connection, order.userId) : [],
+        readCheckoutPreferences(order.userId),
+      ]);
+      return (
+        restaurant && { restaurant, preferences, ...matchFulfillment(order, restaurant, addresses) }
+      );
+    },
+  });
 
-  function checkOut(restaurant: Restaurant) {
-    const isModeOffered = restaurant[order.mode];
-    if (!isModeOffered) {
-      showToast({
-        message: `${restaurant.name} no longer offers ${order.mode}. This order is for pickup.`,
-      });
+  async function checkOut({ restaurant, preferences, mode, addressId, notice }: ReorderPlan) {
+    setPendingPlan(undefined);
+    replaceCart(restaurant, order.lines, mode);
+    if (addressId) {
+      await saveCheckoutPreferences(order.userId, { ...preferences, addressId }).catch(
+        logBackgroundError,
+      );
     }
-    setPendingRestaurant(undefined);
-    replaceCart(restaurant, order.lines, isModeOffered ? order.mode : 'pickup');
+    if (notice) showToast({ message: notice, tone: 'error' });
     playHaptic('impact');
     openCheckout();
   }
 
-  function handleRestaurant(restaurant: Restaurant | null) {
+  function handlePlan(plan: ReorderPlan | null) {
     if (!navigation.isFocused()) return;
-    if (!restaurant) {
+    if (!plan) {
       showToast({ message: `${order.restaurant.name} is no longer on Takewell.`, tone: 'error' });
-      return;
+    } else if (cart && !hasSameContents(cart, order)) {
+      setPendingPlan(plan);
+    } else {
+      void checkOut(plan);
     }
-    const hasOtherCart =
-      cart !== null &&
-      (cart.restaurant.id !== restaurant.id ||
-        serializeLines(cart.lines) !== serializeLines(order.lines));
-    if (hasOtherCart) setPendingRestaurant(restaurant);
-    else checkOut(restaurant);
   }
 
   function startReorder() {
     if (isAnyReorderPending) return;
-    menuMutation.mutate(order.restaurantId, {
-      onSuccess: ({ restaurant }) => handleRestaurant(restaurant),
+    planMutation.mutate(undefined, {
+      onSuccess: handlePlan,
       onError: () =>
         showToast({
           message: 'We couldn’t check today’s menu. Check your connection and try again.',
@@ -75,9 +105,9 @@ export function useReorder(order: Order) {
 
   return {
     startReorder,
-    isLoading: menuMutation.isPending,
-    isConfirmingReplacement: pendingRestaurant !== undefined,
-    confirmReplacement: () => pendingRestaurant && checkOut(pendingRestaurant),
-    cancelReplacement: () => setPendingRestaurant(undefined),
+    isLoading: planMutation.isPending,
+    isConfirmingReplacement: pendingPlan !== undefined,
+    confirmReplacement: () => pendingPlan && checkOut(pendingPlan),
+    cancelReplacement: () => setPendingPlan(undefined),
   };
 }

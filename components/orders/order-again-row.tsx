@@ -12,13 +12,15 @@ import { formatItemList } from '@/utils/format-order';
 import { ReorderButton } from './reorder-button';
 
 const MAX_CARD_COUNT = 5;
+const MIN_LABEL_WIDTH = 80;
 /** The width that a card gives up, so that the next one shows at the edge. */
 const NEXT_CARD_PREVIEW_WIDTH = 20;
 
 /** A block of recent orders to repeat with one tap. It renders nothing when there is none. */
 export function OrderAgainRow() {
   const styles = useStyles();
-  const contentWidth = useWindowDimensions().width - 2 * SPACING.lg;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const contentWidth = windowWidth - 2 * SPACING.lg;
   const orders = useRepeatableOrders(MAX_CARD_COUNT);
   if (orders.length === 0) return null;
 
@@ -37,7 +39,7 @@ export function OrderAgainRow() {
         {orders.map((order) => (
           <View key={order.id} style={[styles.card, { width }]}>
             <RestaurantPhoto restaurant={order.restaurant} size={56} />
-            <View style={styles.labels}>
+            <View style={[styles.labels, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
               <Text variant="smallStrong" numberOfLines={1}>
                 {order.restaurant.name}
               </Text>
@@ -67,5 +69,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.divider,
     borderRadius: RADII.photo,
   },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
+  labels: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -70,7 +70,7 @@ export function Button({
         </Text>
       </View>
       {amount !== undefined && (
-        <Text variant={textVariant} color={foreground} isTabular>
+        <Text variant={textVariant} color={foreground} isTabular style={styles.amount}>
           {amount}
         </Text>
       )}
@@ -92,6 +92,8 @@ const styles = StyleSheet.create({
   large: { minHeight: SIZES.button, paddingHorizontal: 20 },
   small: { minHeight: SIZES.touchTarget, paddingHorizontal: 14 },
   labelGroup: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
-  leadingLabelGroup: { flexGrow: 1 },
+  // A long label wraps at this width, which keeps the amount beside it.
+  leadingLabelGroup: { maxWidth: '70%' },
+  amount: { marginLeft: 'auto' },
   label: { flexShrink: 1 },
 });

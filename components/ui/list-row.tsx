@@ -1,6 +1,6 @@
 import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { AccessibilityProps } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
@@ -11,6 +11,9 @@ import type { IconSource } from './icon';
 import { IconCircle } from './icon-circle';
 import { Text } from './text';
 import { Touchable } from './touchable';
+
+/** `trailing` wraps under labels that it would leave narrower than this, at the default text size. */
+const MIN_LABEL_WIDTH = 110;
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -36,11 +39,12 @@ export function ListRow({
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps) {
+  const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
   const content = (
     <>
       {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
       <View style={styles.body}>
-        <View style={styles.labels}>
+        <View style={[styles.labels, { flexBasis }]}>
           <Text variant="bodyStrong" color={isDisabled ? 'textSecondary' : 'text'}>
             {title}
           </Text>
@@ -98,6 +102,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  // `trailing` wraps under the labels when it would leave them less than `flexBasis`.
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: '50%' },
+  labels: { flexGrow: 1, flexShrink: 1 },
 });

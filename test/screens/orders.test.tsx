@@ -14,13 +14,14 @@ import {
   buildRestaurant,
 } from '@/test/support/catalog-builders';
 import { writeRestaurant } from '@/test/support/catalog-writer';
-import { buildOrder, writeOrder } from '@/test/support/order-builders';
+import { buildOrder, TEST_DELIVERY_ADDRESS, writeOrder } from '@/test/support/order-builders';
 
 import { backend } from './support/backend';
 import { pressButton } from './support/controls';
 import { createDinerWithOrder, updateOrder } from './support/orders';
 import { renderApp, setOnline } from './support/render-app';
 
+const REMOTE_COORDINATES = { lat: 20, lng: -130 };
 const REORDER_LABEL = 'Reorder from Test Kitchen';
 
 /** Creates a diner with one completed order a day, from "Kitchen 0" (the newest) onwards. */
@@ -38,7 +39,11 @@ async function createDinerWithHistory(orderCount: number) {
 
 /** Opens Orders with one past order of Pad Thai, whose menu item has since had `itemChanges`. */
 async function openPastOrder(itemChanges: Partial<MenuItem> = {}, overrides: Partial<Order> = {}) {
-  const restaurant = buildRestaurant({ lat: 20, lng: -130 });
+  const restaurant = buildRestaurant({
+    ...REMOTE_COORDINATES,
+    delivery: true,
+    deliveryRadiusMi: 5,
+  });
   const item = buildMenuItem();
   const menu = [buildMenuCategory({ items: [{ ...item, ...itemChanges }] })];
   await writeRestaurant(backend.firestore, restaurant, menu);
@@ -56,6 +61,12 @@ async function saveOtherCart() {
   const line = buildCartLine(buildMenuItem({ name: 'Margherita' }));
   (await loadCartStore()).actions.replaceCart(buildRestaurant(), [line], 'pickup');
   return [line];
+}
+
+/** Saves an address whose id is its label. */
+function writeAddress(uid: string, label: string) {
+  const address = { ...TEST_DELIVERY_ADDRESS, ...REMOTE_COORDINATES, label };
+  return backend.firestore.doc(`users/${uid}/addresses/${label}`).create(address);
 }
 
 const readCart = async () => (await loadCartStore()).getCart();
@@ -167,6 +178,16 @@ describe('Reorder', () => {
     await pressButton(REORDER_LABEL);
 
     expect(await screen.findByText(/no longer offers curbside/)).toBeOnTheScreen();
+  });
+
+  test('delivers to the address of the order, not to the first saved one', async () => {
+    const order = await openPastOrder({}, { mode: 'delivery', addressId: 'Work' });
+    await Promise.all(['Home', 'Work'].map((label) => writeAddress(order.userId, label)));
+
+    await pressButton(REORDER_LABEL);
+
+    expect(await screen.findByText('Work')).toBeOnTheScreen();
+    expect(screen.queryByText('Home')).not.toBeOnTheScreen();
   });
 
   test('leaves the cart alone when the restaurant is gone', async () => {

@@ -44,6 +44,6 @@ function OrderListener({ order }: { order: Order }) {
 const useStyles = createThemedStyles((colors) => ({
   row: { gap: 6, paddingHorizontal: SPACING.lg, backgroundColor: colors.surface },
   dividedRow: { paddingTop: SPACING.md },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  items: { flex: 1 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
+  items: { flexGrow: 1, flexBasis: '50%' },
 }));
