@@ -21,7 +21,6 @@ export const ILLUSTRATIONS = {
   noodles: require('../assets/illustrations/noodles.webp'),
   olive: require('../assets/illustrations/olive.webp'),
   pancakes: require('../assets/illustrations/pancakes.webp'),
-  'party-popper': require('../assets/illustrations/party-popper.webp'),
   pineapple: require('../assets/illustrations/pineapple.webp'),
   pita: require('../assets/illustrations/pita.webp'),
   pizza: require('../assets/illustrations/pizza.webp'),

@@ -22,7 +22,7 @@ interface OrderStatusDescription extends StatusText {
 }
 
 export function describeOrderStatus(order: Order, now: Date): OrderStatusDescription {
-  const { status, statusTimes, restaurant, mode } = order;
+  const { status, statusTimes, restaurant } = order;
 
   if (!isOrderActive(order, now)) {
     const text = describePastOrder(order);

@@ -1,3 +1,4 @@
+import { HistorySkeleton } from '@/components/orders/list/history-skeleton';
 import { OrderList } from '@/components/orders/list/order-list';
 import { SignInPrompt } from '@/components/orders/sign-in-prompt';
 import { OfflineBanner } from '@/components/ui/offline-banner';
@@ -8,7 +9,7 @@ import { useSession } from '@/contexts/session-context';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 export function OrdersScreen() {
-  const isGuest = useSession().status === 'guest';
+  const { status } = useSession();
   const isOnline = useIsOnline();
 
   return (
@@ -16,12 +17,12 @@ export function OrdersScreen() {
       <TabHeader title="Orders">
         {!isOnline && <OfflineBanner message="Reconnect to see updates and to reorder." />}
       </TabHeader>
-      {isGuest ? (
-        <ScreenScrollView>
-          <SignInPrompt />
-        </ScreenScrollView>
-      ) : (
+      {status === 'signed_in' ? (
         <OrderList />
+      ) : (
+        <ScreenScrollView>
+          {status === 'guest' ? <SignInPrompt /> : <HistorySkeleton />}
+        </ScreenScrollView>
       )}
     </Screen>
   );

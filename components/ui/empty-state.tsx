@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { IllustrationName } from '@/constants/illustrations';
@@ -10,6 +10,9 @@ import { Block } from './block';
 import { Button } from './button';
 import { Illustration } from './illustration';
 import { Text } from './text';
+
+/** On a shorter screen the illustration shrinks, so that the action stays in view. */
+const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
   illustration: IllustrationName;
@@ -31,11 +34,12 @@ export function EmptyState({
   style,
 }: EmptyStateProps) {
   const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
 
   return (
-    <Block style={[styles.block, style]}>
-      <View style={styles.circle}>
-        <Illustration name={illustration} size={88} />
+    <Block style={[styles.block, isCompact && styles.compactBlock, style]}>
+      <View style={[styles.circle, isCompact && styles.compactCircle]}>
+        <Illustration name={illustration} size={isCompact ? 40 : 88} />
       </View>
       <Text role="heading" variant="title" align="center">
         {title}
@@ -58,6 +62,8 @@ const useStyles = createThemedStyles((colors) => ({
     padding: SPACING.xl,
   },
   circle: { padding: 28, borderRadius: RADII.pill, backgroundColor: colors.primaryTint },
+  compactBlock: { gap: SPACING.xs, padding: SPACING.lg },
+  compactCircle: { padding: SPACING.md },
   message: { maxWidth: 320 },
   action: { minWidth: 130, marginTop: SPACING.sm },
 }));

@@ -9,6 +9,7 @@ import type { Tone } from '@/constants/tokens';
 import { Icon } from './icon';
 import type { IconSource } from './icon';
 import { IconCircle } from './icon-circle';
+import { Subtitle } from './subtitle';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -48,11 +49,7 @@ export function ListRow({
           <Text variant="bodyStrong" color={isDisabled ? 'textSecondary' : 'text'}>
             {title}
           </Text>
-          {subtitle !== undefined && (
-            <Text variant="small" color="textSecondary">
-              {subtitle}
-            </Text>
-          )}
+          <Subtitle text={subtitle} />
         </View>
         {trailing}
       </View>

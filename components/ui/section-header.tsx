@@ -4,6 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 
+import { Subtitle } from './subtitle';
 import { Text } from './text';
 
 /** How far a touch target extends above and below one line of the title. */
@@ -32,11 +33,7 @@ export function SectionHeader({
         <Text role="heading" variant={variant}>
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
       </View>
       {trailing}
     </View>

@@ -9,6 +9,7 @@ import { IconButton } from './icon-button';
 import { SheetFrame } from './sheet-frame';
 import type { SheetContentProps } from './sheet-frame';
 import { SheetTitleBar } from './sheet-title-bar';
+import { Subtitle } from './subtitle';
 import { Text } from './text';
 
 /** The scroll offset at which a custom header no longer lies under the close button. */
@@ -66,11 +67,7 @@ function OpenSheet({
         <Text role="heading" variant="title">
           {contentProps.title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
       </View>
       {closeButton}
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { HeaderBlock } from './header-block';
+import { Subtitle } from './subtitle';
 import { Text } from './text';
 
 interface TabHeaderProps {
@@ -17,11 +18,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         <Text role="heading" variant="display">
           {title}
         </Text>
-        {subtitle !== undefined && (
-          <Text variant="small" color="textSecondary">
-            {subtitle}
-          </Text>
-        )}
+        <Subtitle text={subtitle} />
       </View>
       {children}
     </HeaderBlock>
