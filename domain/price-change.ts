@@ -11,7 +11,7 @@ export interface PriceChange {
   current: PriceQuote;
 }
 
-export interface RepricedLine {
+interface RepricedLine {
   line: NamedCartLine;
   previousLine: NamedCartLine;
 }
