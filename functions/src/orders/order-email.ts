@@ -47,7 +47,9 @@ function buildFulfillmentRow({ mode, scheduledFor, restaurant, deliveryAddress }
     kind: 'row',
     label: MODE_LABELS[mode],
     value: scheduledFor ? formatZonedTime(scheduledFor, restaurant.timezone) : 'ASAP',
-    detail: deliveryAddress?.line1 ?? restaurant.address,
+    detail: deliveryAddress
+      ? [deliveryAddress.line1, deliveryAddress.line2].filter(Boolean).join(', ')
+      : restaurant.address,
   } as const;
 }
 

@@ -1,6 +1,6 @@
 import type { Order } from '@/domain/schemas/order';
 
-export type RestaurantEventType = 'order.placed' | 'order.arrived' | 'order.cancelled';
+type RestaurantEventType = 'order.placed' | 'order.arrived' | 'order.cancelled';
 
 /** Returns the JSON body of an outbound webhook. `eventId` is the same in every delivery. */
 export function buildRestaurantEvent(type: RestaurantEventType, order: Order) {

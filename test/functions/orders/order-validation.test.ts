@@ -45,6 +45,7 @@ test.each([
   ['an empty cart', { lines: [] }, 'lines'],
   ['101 lines', { lines: Array(101).fill(buildCartLine(CURRY)) }, 'lines'],
   ['10,000 invalid lines by their count', { lines: Array(10_000).fill({}) }, 'lines'],
+  ['10,000 option ids', buildLines({ optionIds: Array(10_000).fill('') }), 'lines.0.optionIds'],
   ['a path as the restaurant id', { restaurantId: 'a/menuCategories/b' }, 'restaurantId'],
   ['a slot without a UTC offset', { scheduledFor: '2027-01-08T14:45:00' }, 'scheduledFor'],
   ['a blank vehicle colour', { vehicle: { make: 'Subaru', colour: ' ' } }, 'vehicle.colour'],

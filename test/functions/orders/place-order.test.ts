@@ -81,6 +81,17 @@ describe('a valid request', () => {
     });
   });
 
+  test('shows the address, the fee and Google Pay in a delivery receipt', async () => {
+    const addressId = await fixture.saveAddress();
+    const overrides = { mode: 'delivery', addressId, payment: GOOGLE_PAY } as const;
+
+    await fixture.runTrigger(await fixture.createPlacedOrder(overrides));
+
+    expect(fixture.sentEmails[0]?.text).toMatch(
+      /1500 SW 5th Ave, Apt 4B.*Delivery fee: \$3\.99.*Total: \$25\.79.*Paid with: Google Pay/s,
+    );
+  });
+
   test('stores no vehicle, address or fee on a pickup order', async () => {
     const addressId = await fixture.saveAddress();
 
