@@ -21,12 +21,20 @@ interface AddButtonProps {
   item: MenuItem;
   /** Replaces the plus sign when above zero. */
   quantityInCart: number;
+  isOverPhoto: boolean;
   isDisabled: boolean;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
 }
 
-export function AddButton({ item, quantityInCart, isDisabled, onPress, style }: AddButtonProps) {
+export function AddButton({
+  item,
+  quantityInCart,
+  isOverPhoto,
+  isDisabled,
+  onPress,
+  style,
+}: AddButtonProps) {
   const styles = useStyles();
   const pulseStyle = useQuantityPulse(item.id, quantityInCart);
   const isInCart = quantityInCart > 0;
@@ -39,7 +47,13 @@ export function AddButton({ item, quantityInCart, isDisabled, onPress, style }: 
       style={[styles.button, style]}
     >
       <Animated.View
-        style={[styles.badge, isInCart && styles.inCart, isDisabled && styles.disabled, pulseStyle]}
+        style={[
+          styles.badge,
+          isOverPhoto && styles.overPhoto,
+          isInCart && styles.inCart,
+          isDisabled && styles.disabled,
+          pulseStyle,
+        ]}
       >
         {isInCart ? (
           <Text
@@ -91,9 +105,9 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: BADGE_SIZE,
     paddingHorizontal: SPACING.xs,
     borderRadius: RADII.pill,
-    backgroundColor: colors.surface,
-    boxShadow: SHADOWS.floating,
+    backgroundColor: colors.fill,
   },
+  overPhoto: { backgroundColor: colors.surface, boxShadow: SHADOWS.floating },
   inCart: { backgroundColor: colors.primary },
   disabled: { backgroundColor: colors.divider },
 }));

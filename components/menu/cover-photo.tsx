@@ -4,17 +4,16 @@ import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 import type { SharedValue } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Photo } from '@/components/ui/photo';
 import { RestaurantPhoto } from '@/components/ui/restaurant-photo';
-import { RADII, SPACING } from '@/constants/tokens';
+import { RADII } from '@/constants/tokens';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { usePhoto } from '@/hooks/use-photo';
 import { useTheme } from '@/hooks/use-theme';
 
 const PARALLAX_RATIO = 0.4;
-const COVER_HEIGHT_RATIO = 0.23;
 
 interface CoverPhotoProps {
   restaurant: Restaurant;
@@ -65,10 +64,4 @@ export function CoverPhoto({
       </Animated.View>
     </View>
   );
-}
-
-/** Returns a share of the screen's height, plus the status bar. */
-export function useCoverHeight(): number {
-  const topInset = Math.max(useSafeAreaInsets().top, SPACING.xl);
-  return topInset + Math.round(useSafeAreaFrame().height * COVER_HEIGHT_RATIO);
 }

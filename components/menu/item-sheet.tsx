@@ -4,10 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
-import { Photo } from '@/components/ui/photo';
 import { Sheet } from '@/components/ui/sheet';
 import { Stepper } from '@/components/ui/stepper';
-import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { TextField } from '@/components/ui/text-field';
 import { SPACING } from '@/constants/tokens';
@@ -20,10 +18,10 @@ import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import { calculateLineCents } from '@/domain/totals';
 import { useOptionSelection } from '@/hooks/use-option-selection';
-import { usePhoto } from '@/hooks/use-photo';
 import { formatMoney } from '@/utils/format-number';
 import { formatGroupError } from '@/utils/format-option-rule';
 
+import { ItemHeader } from './item-header';
 import { OptionGroupSection } from './option-group-section';
 
 interface ItemSheetProps {
@@ -55,7 +53,6 @@ export function ItemSheet({
   );
   const [qty, setQty] = useState(initialSelection.qty);
   const [note, setNote] = useState(initialSelection.note);
-  const photo = usePhoto(item.photoUrl);
 
   const line = createCartLine(item, { optionIds, qty, note });
   const invalidGroup = findInvalidGroup(item, optionIds);
@@ -84,32 +81,14 @@ export function ItemSheet({
     <Sheet
       isOpen
       title={item.name}
-      subtitle={formatMoney(item.priceCents)}
-      hasCustomHeader={photo !== undefined}
+      hasCustomHeader
       hasUnsavedInput={line.note !== initialSelection.note}
       footer={footer}
       footerReason={disabledReason ?? (errorGroup && formatGroupError(errorGroup, optionIds))}
       contentStyle={styles.content}
       onClose={onClose}
     >
-      {photo && (
-        <>
-          <Photo {...photo} style={styles.photo} />
-          <View style={styles.titleRow}>
-            <Text role="heading" variant="title" style={styles.title}>
-              {item.name}
-            </Text>
-            <Text variant="heading" isTabular>
-              {formatMoney(item.priceCents)}
-            </Text>
-          </View>
-        </>
-      )}
-      {item.description !== '' && (
-        <Text variant="small" color="textSecondary">
-          {item.description}
-        </Text>
-      )}
+      <ItemHeader item={item} />
       {item.optionGroups.map((group) => (
         <OptionGroupSection
           key={group.id}
@@ -122,7 +101,7 @@ export function ItemSheet({
       <TextField
         label="Special instructions"
         placeholder="Sauce on the side, extra napkins…"
-        hint={`Have an allergy? Call ${formatPhone(restaurantPhone)} before you order.`}
+        hint={`Allergies? Call ${formatPhone(restaurantPhone)} before you order.`}
         value={note}
         onChangeText={setNote}
         maxLength={MAX_NOTE_LENGTH}
@@ -146,16 +125,6 @@ export function ItemSheet({
 
 const styles = StyleSheet.create({
   content: { gap: 0, paddingBottom: SPACING.md },
-  photo: { height: 184, marginHorizontal: -SPACING.lg },
-  titleRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: SPACING.md,
-    marginTop: SPACING.lg,
-    marginBottom: SPACING.xs,
-  },
-  title: { flexGrow: 1, flexShrink: 1 },
   removeButton: { alignSelf: 'flex-start', marginTop: SPACING.sm },
   footer: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.md },
   submitButton: { flexGrow: 1, flexShrink: 1 },

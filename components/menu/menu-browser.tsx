@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { PullToRefresh } from '@/components/ui/pull-to-refresh';
 import { RADII, SPACING } from '@/constants/tokens';
@@ -10,11 +10,13 @@ import { useMenuScroll } from '@/hooks/use-menu-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { CategoryBar } from './category-bar';
-import { CoverPhoto, useCoverHeight } from './cover-photo';
+import { CoverPhoto } from './cover-photo';
 import { MenuList } from './menu-list';
 import { RestaurantHeader } from './restaurant-header';
 import { RestaurantSummary } from './restaurant-summary';
 
+/** The photo's height below the toolbar, as a share of the screen's height. */
+const COVER_HEIGHT_RATIO = 0.165;
 const BAR_TOP_PADDING = SPACING.md;
 
 interface MenuBrowserProps {
@@ -38,11 +40,10 @@ export function MenuBrowser({
   onRefresh,
 }: MenuBrowserProps) {
   const styles = useStyles();
-  const coverHeight = useCoverHeight();
   const [toolbarHeight, handleToolbarLayout] = useLayoutHeight();
   const [summaryHeight, handleSummaryLayout] = useLayoutHeight();
   const [barHeight, handleBarLayout] = useLayoutHeight();
-  const collapseOffset = coverHeight - toolbarHeight;
+  const collapseOffset = Math.round(useWindowDimensions().height * COVER_HEIGHT_RATIO);
   const {
     listRef,
     rows,
@@ -67,7 +68,7 @@ export function MenuBrowser({
     <>
       <CoverPhoto
         restaurant={restaurant}
-        height={coverHeight}
+        height={toolbarHeight + collapseOffset}
         scrollOffset={scrollOffset}
         isUnderStatusBar={!isCollapsed && !isCovered}
       />

@@ -68,6 +68,7 @@ export const MenuItemRow = memo(function MenuItemRow({ item }: { item: MenuItem 
         <AddButton
           item={item}
           quantityInCart={quantityInCart}
+          isOverPhoto={photo !== undefined}
           isDisabled={!isOnline}
           onPress={() => addItem(item)}
           style={styles.addButton}

@@ -33,10 +33,11 @@ export function MenuSearch({ categories, onClose }: MenuSearchProps) {
   const isFocused = useIsFocused();
   const listRef = useRef<FlashListRef<MenuRow>>(null);
   const [query, setQuery] = useState('');
-  // The compiler would group this call with the next, and so rebuild the index on each keystroke.
+  // Normalizing every item's text is too slow to repeat on each keystroke.
   const searchMenu = useMemo(() => createMenuSearch(categories), [categories]);
   const rows = listMenuRows(searchMenu(query));
 
+  useAndroidBack(onClose, isFocused);
   useAnnouncement(rows.length === 0 ? NO_MATCH_TITLE : undefined);
 
   function changeQuery(text: string) {
@@ -46,7 +47,6 @@ export function MenuSearch({ categories, onClose }: MenuSearchProps) {
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.overlay]}>
-      {isFocused && <AndroidBackHandler onBack={onClose} />}
       <HeaderBlock>
         <View style={styles.searchRow}>
           <IconButton icon={arrowLeftIcon} aria-label="Close search" onPress={onClose} />
@@ -78,11 +78,6 @@ export function MenuSearch({ categories, onClose }: MenuSearchProps) {
       />
     </View>
   );
-}
-
-function AndroidBackHandler({ onBack }: { onBack: () => void }) {
-  useAndroidBack(onBack);
-  return null;
 }
 
 const useStyles = createThemedStyles((colors) => ({

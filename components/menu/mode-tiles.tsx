@@ -24,7 +24,7 @@ export function ModeTiles({ restaurant, isAsapAvailable }: ModeTilesProps) {
   const terms = listOrderTerms(restaurant);
 
   function formatPrepTime(mode: FulfillmentMode): string {
-    const duration = `${restaurant.prepMinutes} min`;
+    const duration = `${restaurant.prepMinutes}\u00a0min`;
     if (!isAsapAvailable) return `${duration} prep`;
     return mode === 'delivery' ? `Leaves in ${duration}` : `Ready in ${duration}`;
   }
@@ -59,7 +59,7 @@ function listOrderTerms(restaurant: Restaurant): string[] {
     const fee = deliveryFeeCents ? `${formatMoney(deliveryFeeCents)} delivery` : 'Free delivery';
     terms.push(deliveryRadiusMi ? `${fee} within ${deliveryRadiusMi} mi` : fee);
   }
-  if (minOrderCents > 0) terms.push(`${formatMoney(minOrderCents)} minimum order`);
+  if (minOrderCents > 0) terms.push(`${formatMoney(minOrderCents)} minimum`);
   return terms;
 }
 
@@ -68,6 +68,7 @@ const useStyles = createThemedStyles((colors) => ({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
+    paddingHorizontal: 6,
     paddingVertical: 10,
     borderRadius: RADII.control,
     backgroundColor: colors.fill,

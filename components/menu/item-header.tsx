@@ -1,0 +1,48 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Photo } from '@/components/ui/photo';
+import { Text } from '@/components/ui/text';
+import { SIZES, SPACING } from '@/constants/tokens';
+import type { MenuItem } from '@/domain/schemas/menu';
+import { usePhoto } from '@/hooks/use-photo';
+import { formatMoney } from '@/utils/format-number';
+
+const PHOTO_HEIGHT_RATIO = 0.21;
+
+export function ItemHeader({ item }: { item: MenuItem }) {
+  const photo = usePhoto(item.photoUrl);
+  const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
+
+  return (
+    <>
+      {photo && <Photo {...photo} style={[styles.photo, { height: photoHeight }]} />}
+      <View style={[styles.titleRow, !photo && styles.besideCloseButton]}>
+        <Text role="heading" variant="title" style={styles.title}>
+          {item.name}
+        </Text>
+        <Text variant="heading" isTabular>
+          {formatMoney(item.priceCents)}
+        </Text>
+      </View>
+      {item.description !== '' && (
+        <Text variant="small" color="textSecondary">
+          {item.description}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { marginHorizontal: -SPACING.lg },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+    marginTop: SPACING.lg,
+    marginBottom: SPACING.xs,
+  },
+  besideCloseButton: { marginTop: SPACING.xl, marginRight: SIZES.button },
+  title: { flexGrow: 1, flexShrink: 1 },
+});
