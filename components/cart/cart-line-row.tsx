@@ -49,12 +49,7 @@ export const CartLineRow = memo(function CartLineRow({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={[
-          `Edit ${line.itemName}`,
-          `quantity ${line.qty}`,
-          ...line.optionNames,
-          line.note,
-        ]
+        aria-label={[`${line.qty} ${line.itemName}`, ...line.optionNames, line.note, 'Edit']
           .filter(Boolean)
           .join(', ')}
         isDisabled={!isEditable}

@@ -41,7 +41,7 @@ export function AddButton({
 
   return (
     <Touchable
-      aria-label={`Add ${item.name}`}
+      aria-label={isInCart ? `Add ${item.name}, ${quantityInCart} in cart` : `Add ${item.name}`}
       isDisabled={isDisabled}
       onPress={onPress}
       style={[styles.button, style]}

@@ -30,18 +30,11 @@ export const MenuItemRow = memo(function MenuItemRow({ item }: { item: MenuItem 
   const price = formatMoney(item.priceCents);
   const optionsLabel = item.optionGroups.length > 0 ? 'Options' : undefined;
   const tagLabel = isAvailable ? optionsLabel : 'Sold out';
-  const labelParts = [
-    item.name,
-    price,
-    tagLabel,
-    quantityInCart > 0 && `${quantityInCart} in cart`,
-  ];
 
   return (
     <View>
       <Touchable
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        accessibilityHint={item.description}
+        aria-label={[item.name, item.description, price, tagLabel].filter(Boolean).join(', ')}
         isDisabled={!isAvailable}
         onPress={() => openItem(item)}
         style={[styles.content, !photo && styles.textOnlyContent]}

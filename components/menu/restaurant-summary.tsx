@@ -12,6 +12,7 @@ import { useLocation } from '@/contexts/location-context';
 import { calculateDistanceMi } from '@/domain/distance';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { useNow } from '@/hooks/use-now';
+import { formatStreet } from '@/utils/format-address';
 import { formatDistance } from '@/utils/format-number';
 import { describeOpenStatus } from '@/utils/format-open-status';
 
@@ -26,7 +27,7 @@ export function RestaurantSummary({ restaurant }: { restaurant: Restaurant }) {
   const { location } = useLocation();
   const now = useNow();
   const openStatus = describeOpenStatus(restaurant, now);
-  const [street] = restaurant.address.split(',');
+  const street = formatStreet(restaurant.address);
   const distance = location && formatDistance(calculateDistanceMi(location, restaurant));
 
   return (

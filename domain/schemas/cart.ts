@@ -6,6 +6,7 @@ import {
   MAX_NOTE_LENGTH,
   MAX_TIP_CENTS,
 } from '../limits';
+import { makeBoundedArray } from './bounded-array';
 import { centsSchema, idSchema } from './common';
 
 export const fulfillmentModeSchema = z.enum(['pickup', 'curbside', 'delivery']);
@@ -13,7 +14,7 @@ export type FulfillmentMode = z.infer<typeof fulfillmentModeSchema>;
 
 export const cartLineSchema = z.object({
   itemId: idSchema,
-  optionIds: z.array(idSchema).max(MAX_LINE_OPTION_COUNT),
+  optionIds: makeBoundedArray(idSchema, { maxLength: MAX_LINE_OPTION_COUNT }),
   qty: z.int().min(1).max(MAX_LINE_QUANTITY),
   note: z.string().max(MAX_NOTE_LENGTH),
   unitCents: centsSchema,

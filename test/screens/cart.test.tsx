@@ -82,7 +82,7 @@ describe('totals', () => {
 describe('editing', () => {
   test("updates a line's options, note and quantity", async () => {
     await openCart(await writeMenu([PAD_THAI]), [PAD_THAI_LINE]);
-    await pressButton(/^Edit Pad Thai/);
+    await pressButton('1 Pad Thai, Shrimp, No nuts, Edit');
 
     await pressControl('radio', 'Tofu');
     fireEvent.changeText(screen.getByLabelText('Special instructions'), 'Extra 🌶️');
@@ -90,8 +90,8 @@ describe('editing', () => {
     fireEvent.press(sheet.getByRole('button', { name: 'Increase quantity of Pad Thai' }));
     await pressButton('Update, $29.00');
 
-    expect(screen.getByRole('button', { name: /^Edit / })).toHaveAccessibleName(
-      'Edit Pad Thai, quantity 2, Tofu, Extra 🌶️',
+    expect(screen.getByRole('button', { name: /, Edit$/ })).toHaveAccessibleName(
+      '2 Pad Thai, Tofu, Extra 🌶️, Edit',
     );
   });
 

@@ -47,7 +47,7 @@ test('typing in search renders as many rows for 400 items as for 40', async () =
 test('adding one of 400 items renders one row', async () => {
   await openRestaurant(await writeMenu(buildItems(400)));
 
-  expect(await countRowRenders(/^Dish/, () => pressButton('Add Dish 0'))).toBe(1);
+  expect(await countRowRenders(/^Add Dish/, () => pressButton('Add Dish 0'))).toBe(1);
 });
 
 test('picking one of 40 options renders one row', async () => {
@@ -71,5 +71,5 @@ test('changing the quantity of one of 20 cart lines renders one row', async () =
   await renderApp({ path: 'cart' });
   await screen.findAllByText('Edit');
 
-  expect(await countRowRenders(/^Edit/, () => pressButton('Increase quantity of Dish 0'))).toBe(1);
+  expect(await countRowRenders(/Edit$/, () => pressButton('Increase quantity of Dish 0'))).toBe(1);
 });

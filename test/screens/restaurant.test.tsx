@@ -61,14 +61,14 @@ describe('menu', () => {
 
     await pressButton('Add Satay');
 
-    expect(screen.getByRole('button', { name: 'Satay, $10.00, 1 in cart' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Add Satay, 1 in cart' })).toBeVisible();
     expect(screen.getByRole('button', { name: 'Checkout, $10.90' })).toBeEnabled();
   });
 
   test('a sold-out item cannot be opened or added', async () => {
     await openRestaurant(await writeMenu([{ ...SATAY, available: false }]));
 
-    expect(screen.getByRole('button', { name: 'Satay, $10.00, Sold out' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^Satay, .*Sold out$/ })).toBeDisabled();
     expect(screen.queryByRole('button', { name: 'Add Satay' })).toBeNull();
   });
 
@@ -99,7 +99,7 @@ describe('menu', () => {
     await storeCart(restaurant, [buildCartLine(SATAY, { qty: 20 })]);
     await openRestaurant(restaurant);
 
-    await pressButton('Add Satay');
+    await pressButton('Add Satay, 20 in cart');
 
     expect(screen.getByText(/has 20 of these/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Cart, 20 items' })).toBeOnTheScreen();
@@ -159,7 +159,7 @@ describe('with a cart from another restaurant', () => {
     await pressButton('Replace cart');
     await pressButton('Cart, 1 item');
 
-    expect(await screen.findByRole('button', { name: /^Edit Pad Thai/ })).toBeVisible();
+    expect(await screen.findByRole('button', { name: '1 Pad Thai, Tofu, Edit' })).toBeVisible();
     expect(screen.queryByText('Satay')).toBeNull();
   });
 
@@ -180,7 +180,7 @@ describe('offline', () => {
     await setOnline(false);
 
     expect(screen.getByText('You’re offline.')).toBeVisible();
-    expect(screen.getByRole('button', { name: 'Add Satay' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: /^Add Satay/ })).toBeDisabled();
     expect(screen.getByRole('button', { name: 'Checkout, $10.90' })).toBeDisabled();
   });
 
