@@ -39,7 +39,10 @@ export function useActiveOrders() {
   );
 }
 
-/** Listens to the active orders, and refetches the history when an order starts or ends. */
+/**
+ * Listens to the active orders. Refetches the history when an order starts or ends, and when the
+ * server responds again after the history failed to load.
+ */
 export function useActiveOrdersSync(): void {
   const { connection } = useDependencies();
   const { uid } = useSession();
@@ -56,7 +59,9 @@ export function useActiveOrdersSync(): void {
         saveActiveOrders(uid, orders).catch(logBackgroundError);
 
         const ids = orders.map((order) => order.id).join();
-        if (previousIds !== undefined && ids !== previousIds) {
+        const hasChanged = previousIds !== undefined && ids !== previousIds;
+        const hasHistoryFailed = queryClient.getQueryState(getHistoryKey(uid))?.status === 'error';
+        if (hasChanged || hasHistoryFailed) {
           void queryClient.invalidateQueries({ queryKey: getHistoryKey(uid) });
         }
         previousIds = ids;

@@ -54,7 +54,7 @@ function OpenSheet({
     <IconButton
       icon={closeIcon}
       aria-label="Close"
-      variant={hasCustomHeader ? 'floating' : 'fill'}
+      variant={hasCustomHeader && !hasTitleBar ? 'floating' : 'fill'}
       isDisabled={isBusy}
       onPress={requestClose}
       style={hasCustomHeader && styles.floatingCloseButton}
