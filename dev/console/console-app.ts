@@ -6,7 +6,6 @@ import { z } from 'zod';
 import type { SmtpServer } from '@/dev/backend/smtp-server';
 import type { Kitchen } from '@/dev/kitchen/kitchen';
 import { DEMO_ASSET_DIRECTORY } from '@/dev/paths';
-import { getPorts } from '@/dev/ports';
 import type { FakeGateway } from '@/test/fakes/fake-gateway';
 
 import { createCatalogRouter } from './api/catalog-router';
@@ -35,6 +34,5 @@ export function createConsoleApp({ firestore, gateway, kitchen, smtpServer }: Co
     .use('/api', createMessageRouter(smtpServer), createCatalogRouter(firestore))
     .use('/api/kitchen', createKitchenRouter(kitchen))
     .get('/api/charges', (_request, response) => response.json(gateway.listCharges()))
-    .get('/api/ports', (_request, response) => response.json(getPorts()))
     .use(handleValidationError);
 }

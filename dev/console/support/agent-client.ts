@@ -13,10 +13,8 @@ import {
 } from 'firebase/firestore';
 import type { Firestore } from 'firebase/firestore';
 
-import { consoleClient } from '@/dev/console/page/api';
 import { TEST_LOGINS, TEST_PASSWORD } from '@/dev/demo/test-logins';
-import { DEV_PROJECT_ID } from '@/dev/ports';
-import type { Ports } from '@/dev/ports';
+import { DEV_PROJECT_ID, getPorts } from '@/dev/ports';
 import { chatMessageSchema } from '@/domain/schemas/chat-message';
 import type { ChatMessage } from '@/domain/schemas/chat-message';
 import { orderSchema } from '@/domain/schemas/order';
@@ -33,7 +31,8 @@ export interface InboxEntry extends Order {
 /** Signs in with the client SDK, so that firestore.rules applies to every request of the inbox. */
 export async function connectAsAgent(): Promise<Firestore> {
   const host = window.location.hostname;
-  const ports = await consoleClient.requestJson<Ports>('/ports');
+  const portOffset = Number(window.location.port) - getPorts(0).console;
+  const ports = getPorts(portOffset);
   const app = initializeApp({ projectId: DEV_PROJECT_ID, apiKey: 'demo-api-key' });
   const auth = initializeAuth(app);
   const firestore = getFirestore(app);

@@ -42,16 +42,16 @@ export async function launchApp(page: Page, path: string, options: LaunchOptions
     label: 'Portland, OR 97201',
     ...coordinates,
   };
-  const storedValues = {
+  const storedValues: Record<string, unknown> = {
     [`firebase:authUser:${API_KEY}:[DEFAULT]`]: account && (await createSession(account)),
     'takewell/v1/cart': cart && { cart, lastTipPercent: 0 },
     'takewell/v1/location': location,
   };
 
   await page.addInitScript((values) => {
-    for (const [key, value] of Object.entries(values)) {
-      if (value) localStorage.setItem(key, JSON.stringify(value));
-    }
+    Object.keys(values).forEach((key) => {
+      if (values[key]) localStorage.setItem(key, JSON.stringify(values[key]));
+    });
   }, storedValues);
   await page.clock.setSystemTime(DEVICE_TIME);
   await page.goto(path);
