@@ -40,7 +40,8 @@ export async function deleteAccount(
     const reason = await findRefusalReason(dependencies, transaction, uid);
     if (reason) return reason;
 
-    const cards = await transaction.get(getCardsReference(firestore, uid));
+    // Every card change writes the profile, which this transaction has locked.
+    const cards = await getCardsReference(firestore, uid).get();
     const record: DeletionRecord = {
       email: profile.get('email'),
       gatewayTokens: cards.docs.map((card) => card.get('gatewayToken')),
@@ -55,23 +56,26 @@ export async function deleteAccount(
   return { outcome: 'deleted' };
 }
 
+/**
+ * Only the attempts need a lock, because every order starts as one. The queries follow an order's
+ * lifecycle, so an order that advances between two of them is found by the later one.
+ */
 async function findRefusalReason(
   { firestore, getNow }: Dependencies,
   transaction: Transaction,
   uid: string,
 ): Promise<DeletionRefusalReason | undefined> {
-  const orders = firestore.collection('orders').where('userId', '==', uid);
   const attempts = firestore.collection('paymentAttempts').where('userId', '==', uid);
-  const [pendingAttempts, openOrders, pendingRefunds] = await Promise.all([
-    transaction.get(attempts.where('status', '==', 'pending').limit(1)),
-    transaction.get(orders.where('status', 'in', ACTIVE_ORDER_STATUSES)),
-    transaction.get(orders.where('refundStatus', '==', 'pending').limit(1)),
-  ]);
+  const pendingAttempts = await transaction.get(attempts.where('status', '==', 'pending').limit(1));
+  if (!pendingAttempts.empty) return 'payment_in_progress';
+
+  const orders = firestore.collection('orders').where('userId', '==', uid);
+  const openOrders = await orders.where('status', 'in', ACTIVE_ORDER_STATUSES).get();
   const hasActiveOrder = openOrders.docs.some((order) =>
     isOrderActive(parseSnapshot(orderActivitySchema, order), getNow()),
   );
-
-  if (!pendingAttempts.empty) return 'payment_in_progress';
   if (hasActiveOrder) return 'order_in_progress';
+
+  const pendingRefunds = await orders.where('refundStatus', '==', 'pending').limit(1).get();
   return pendingRefunds.empty ? undefined : 'refund_in_progress';
 }

@@ -38,6 +38,15 @@ const callDeleteAccount = () => deleteAccount(context.dependencies, buildCallerR
 const callPlaceOrder = () =>
   placeOrder(context.dependencies, buildCallerRequest(uid, orderRequest));
 
+test('either deletes the account or places the order when both start together', async () => {
+  const [deletion] = await Promise.all([
+    callDeleteAccount(),
+    Promise.allSettled([callPlaceOrder()]),
+  ]);
+
+  expect(context.gateway.listCharges()).toHaveLength(deletion.outcome === 'deleted' ? 0 : 1);
+});
+
 test('refuses a deletion that arrives during a charge', async () => {
   const { paymentGateway } = context.dependencies;
   const { createCharge } = paymentGateway;
