@@ -5,6 +5,7 @@ import type { ComponentProps } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
 import type { Address } from '@/domain/schemas/address';
+import { formatAddressLines } from '@/utils/format-address';
 
 const ICONS_BY_LABEL = new Map([
   ['home', homeIcon],
@@ -20,7 +21,7 @@ export function AddressRow({ address, ...rowProps }: AddressRowProps) {
     <ListRow
       icon={ICONS_BY_LABEL.get(address.label.toLowerCase()) ?? markerIcon}
       title={address.label}
-      subtitle={[address.line1, address.line2, address.city].filter(Boolean).join(', ')}
+      subtitle={`${formatAddressLines(address)}, ${address.city}`}
       {...rowProps}
     />
   );

@@ -1,7 +1,6 @@
 import { addHours } from 'date-fns/addHours';
 
-import { calculateDistanceMi } from '@/domain/distance';
-import { DISCOVER_RADIUS_MI } from '@/domain/limits';
+import { selectNearbyRestaurants } from '@/domain/nearby';
 import { findZip } from '@/functions/src/geocoding/zip-table';
 import { parseCatalog } from '@/scripts/catalog/parse-catalog';
 import { describeOpenStatus } from '@/utils/format-open-status';
@@ -19,10 +18,7 @@ const restaurants = buildDemoRestaurants(CONSOLE_URL, START_TIME);
 function listRestaurantsNear(zip: string, now = START_TIME) {
   const center = findZip(zip);
   if (!center) throw new Error(`ZIP ${zip} is not in the table`);
-  return buildDemoRestaurants(CONSOLE_URL, now)
-    .map((restaurant) => ({ ...restaurant, distanceMi: calculateDistanceMi(center, restaurant) }))
-    .filter(({ distanceMi }) => distanceMi <= DISCOVER_RADIUS_MI)
-    .sort((first, second) => first.distanceMi - second.distanceMi);
+  return selectNearbyRestaurants(buildDemoRestaurants(CONSOLE_URL, now), center);
 }
 
 test('passes the validation of the operator import', () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { MAX_CART_LINE_COUNT, MAX_LINE_OPTION_COUNT } from '../limits';
+import { MAX_CART_LINE_COUNT } from '../limits';
 import { makeBoundedArray } from './bounded-array';
 import { cartLineSchema, fulfillmentModeSchema, tipSchema } from './cart';
 import type { NamedCartLine, Totals } from './cart';
@@ -9,15 +9,11 @@ import { vehicleSchema } from './order';
 import type { OrderStatus, PaymentFailureReason } from './order';
 import { paymentTokenSchema } from './payment-method';
 
-const requestLineSchema = cartLineSchema.extend({
-  optionIds: makeBoundedArray(idSchema, { maxLength: MAX_LINE_OPTION_COUNT }),
-});
-
 export const placeOrderRequestSchema = z.object({
   clientRequestId: idSchema,
   restaurantId: idSchema,
   mode: fulfillmentModeSchema,
-  lines: makeBoundedArray(requestLineSchema, { minLength: 1, maxLength: MAX_CART_LINE_COUNT }),
+  lines: makeBoundedArray(cartLineSchema, { minLength: 1, maxLength: MAX_CART_LINE_COUNT }),
   tip: tipSchema,
   expectedTotalCents: centsSchema,
   /** Absent for ASAP. */

@@ -4,7 +4,11 @@ export async function processConcurrently<Item>(
   concurrency: number,
   processItem: (item: Item) => Promise<unknown>,
 ): Promise<void> {
-  const sharedIterator = items.values();
+  function* generateItems() {
+    yield* items;
+  }
+  // A worker that throws closes the generator, so no other worker starts a further item.
+  const sharedIterator = generateItems();
   const workers = Array.from({ length: concurrency }, async () => {
     for (const item of sharedIterator) await processItem(item);
   });

@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 import type { z } from 'zod';
 
@@ -36,15 +37,18 @@ export function requireVerifiedUid({ auth }: HandlerRequest): string {
 }
 
 /**
- * Returns the caller's profile. Callables do not check token revocation, so the profile's
- * existence is what distinguishes a live account from a deleted one.
+ * Parses the snapshot of `users/{uid}`, or throws `permission-denied`. Callables do not check token
+ * revocation, so the profile's existence is what distinguishes a live account from a deleted one.
  */
+export function parseDiner(profile: DocumentSnapshot): User {
+  if (profile.exists) return parseSnapshot(userSchema, profile);
+  throw new HttpsError('permission-denied', `User ${profile.id} does not exist`);
+}
+
 export async function requireDiner(
   { firestore }: Dependencies,
   request: HandlerRequest,
 ): Promise<User> {
   const uid = requireVerifiedUid(request);
-  const snapshot = await firestore.doc(`users/${uid}`).get();
-  if (!snapshot.exists) throw new HttpsError('permission-denied', `User ${uid} does not exist`);
-  return parseSnapshot(userSchema, snapshot);
+  return parseDiner(await firestore.doc(`users/${uid}`).get());
 }

@@ -4,6 +4,7 @@ import type { Firestore } from 'firebase-admin/firestore';
 
 import { menuCategorySchema } from '@/domain/schemas/menu';
 
+import { processConcurrently } from '@/functions/src/concurrency';
 import { buildDocuments } from './build-documents';
 import type { Catalog, CatalogRestaurant } from './catalog-schema';
 
@@ -56,12 +57,9 @@ export async function writeCatalog(
   { restaurants }: Catalog,
 ): Promise<Record<WriteOutcome, number>> {
   const outcomeCounts = { created: 0, updated: 0, unchanged: 0 };
-  for (let index = 0; index < restaurants.length; index += CONCURRENT_TRANSACTION_COUNT) {
-    const batch = restaurants.slice(index, index + CONCURRENT_TRANSACTION_COUNT);
-    const outcomes = await Promise.all(batch.map((entry) => writeRestaurant(firestore, entry)));
-    for (const outcome of outcomes) {
-      outcomeCounts[outcome] += 1;
-    }
-  }
+  await processConcurrently(restaurants, CONCURRENT_TRANSACTION_COUNT, async (entry) => {
+    const outcome = await writeRestaurant(firestore, entry);
+    outcomeCounts[outcome] += 1;
+  });
   return outcomeCounts;
 }

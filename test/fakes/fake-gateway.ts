@@ -1,3 +1,4 @@
+import cors from 'cors';
 import express from 'express';
 import type { Request, RequestHandler } from 'express';
 
@@ -16,12 +17,6 @@ type GatewayFault = 'error' | 'error_after_commit';
 
 /** Returns the response, or null to leave the request without one. */
 type OperationHandler = (request: Request) => { status?: number; body: object } | null;
-
-const allowCrossOrigin: RequestHandler = (request, response, next) => {
-  response.set({ 'Access-Control-Allow-Origin': '*', 'Access-Control-Allow-Headers': '*' });
-  if (request.method === 'OPTIONS') response.sendStatus(204);
-  else next();
-};
 
 const requireApiKey: RequestHandler = (request, response, next) => {
   if (request.get('Authorization') === `Bearer ${FAKE_GATEWAY_API_KEY}`) next();
@@ -67,7 +62,7 @@ export async function startFakeGateway(address: ServerAddress = {}) {
   }
 
   const app = express()
-    .use('/tokens', allowCrossOrigin)
+    .use('/tokens', cors())
     .use(express.json())
     .post('/tokens', createRouteHandler('createToken'))
     .get('/charges', (_request, response) => response.json(state.listCharges()))

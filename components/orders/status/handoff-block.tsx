@@ -4,6 +4,7 @@ import markerIcon from '@iconify-icons/mdi/map-marker-outline';
 import { Block } from '@/components/ui/block';
 import { ListRow } from '@/components/ui/list-row';
 import type { Order } from '@/domain/schemas/order';
+import { formatAddressLines } from '@/utils/format-address';
 
 /** The vehicle of a curbside order, or the address of a delivery order. */
 export function HandoffBlock({ order }: { order: Order }) {
@@ -22,7 +23,7 @@ export function HandoffBlock({ order }: { order: Order }) {
       {address && (
         <ListRow
           icon={markerIcon}
-          title={[address.line1, address.line2].filter(Boolean).join(', ')}
+          title={formatAddressLines(address)}
           subtitle={`${address.city}, ${address.state} ${address.zip}`}
         />
       )}

@@ -1,6 +1,7 @@
 import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { Order, OrderStatus } from '@/domain/schemas/order';
 import { calculateLineCents } from '@/domain/totals';
+import { formatAddressLines } from '@/utils/format-address';
 import { formatCardName } from '@/utils/format-card';
 import { formatMoney } from '@/utils/format-number';
 import { formatZonedTime } from '@/utils/format-time';
@@ -47,9 +48,7 @@ function buildFulfillmentRow({ mode, scheduledFor, restaurant, deliveryAddress }
     kind: 'row',
     label: MODE_LABELS[mode],
     value: scheduledFor ? formatZonedTime(scheduledFor, restaurant.timezone) : 'ASAP',
-    detail: deliveryAddress
-      ? [deliveryAddress.line1, deliveryAddress.line2].filter(Boolean).join(', ')
-      : restaurant.address,
+    detail: deliveryAddress ? formatAddressLines(deliveryAddress) : restaurant.address,
   } as const;
 }
 

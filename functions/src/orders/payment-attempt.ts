@@ -1,15 +1,14 @@
 import { addDays } from 'date-fns/addDays';
 import { GrpcStatus } from 'firebase-admin/firestore';
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
+import type { Firestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { orderSchema } from '@/domain/schemas/order';
-import { userSchema } from '@/domain/schemas/user';
 import type { User } from '@/domain/schemas/user';
 
 import type { Dependencies } from '../dependencies';
 import { parseOptionalSnapshot } from '../optional-snapshot';
+import { parseDiner } from '../requests';
 import { getOrderReference, parseOrder } from './stored-order';
 import type { StoredOrder } from './stored-order';
 
@@ -85,7 +84,7 @@ export async function runAttemptTransaction<Result>(
   try {
     return await firestore.runTransaction((transaction) =>
       runSteps({
-        requireDiner: () => lockDiner(firestore, transaction, userId),
+        requireDiner: () => transaction.get(firestore.doc(`users/${userId}`)).then(parseDiner),
         readAttempt: () => readAttempt(firestore, orderId),
         createAttempt(attempt) {
           const document = buildAttemptDocument(attempt, userId, getNow());
@@ -99,11 +98,4 @@ export async function runAttemptTransaction<Result>(
     if (!storedAttempt) throw error;
     return storedAttempt;
   }
-}
-
-async function lockDiner(firestore: Firestore, transaction: Transaction, userId: string) {
-  const snapshot = await transaction.get(firestore.doc(`users/${userId}`));
-  const diner = parseOptionalSnapshot(userSchema, snapshot);
-  if (!diner) throw new HttpsError('permission-denied', `User ${userId} does not exist`);
-  return diner;
 }

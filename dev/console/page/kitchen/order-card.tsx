@@ -4,6 +4,7 @@ import { getLineKey } from '@/domain/cart';
 import { formatPhone } from '@/domain/phone';
 import type { DeliveryAddress } from '@/domain/schemas/address';
 import type { Order, OrderStatus } from '@/domain/schemas/order';
+import { formatAddressLines } from '@/utils/format-address';
 import { formatMoney } from '@/utils/format-number';
 import { formatTime } from '@/utils/format-time';
 
@@ -21,8 +22,8 @@ const STATUS_TAGS: Record<OrderStatus, { label: string; tone: Tone }> = {
   payment_failed: { label: 'Payment failed', tone: 'error' },
 };
 
-function formatAddress({ line1, line2, city, zip }: DeliveryAddress): string {
-  return [line1, line2, `${city} ${zip}`].filter(Boolean).join(', ');
+function formatAddress(address: DeliveryAddress): string {
+  return `${formatAddressLines(address)}, ${address.city} ${address.zip}`;
 }
 
 function FulfillmentDetails({ order }: { order: Order }) {
