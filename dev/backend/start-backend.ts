@@ -2,7 +2,7 @@ import { createConsoleApp } from '@/dev/console/console-app';
 import { buildDemoRestaurants } from '@/dev/demo/demo-catalog';
 import { loadAccounts } from '@/dev/demo/load-accounts';
 import { loadCatalog, updateHours } from '@/dev/demo/load-catalog';
-import { createDevDependencies } from '@/dev/functions/dependencies';
+import { createDevFunctionDependencies } from '@/dev/functions/dependencies';
 import { startKitchen } from '@/dev/kitchen/kitchen';
 import { getPorts } from '@/dev/ports';
 import { getUrls, LOOPBACK_HOST } from '@/dev/urls';
@@ -40,7 +40,7 @@ export async function startBackend(options: BackendOptions = {}) {
   const functionsWatcher = await watchFunctions(functionsEntryPath, projectDirectory);
   const emulators = await startEmulators(projectDirectory);
 
-  const dependencies = createDevDependencies(ports);
+  const dependencies = createDevFunctionDependencies(ports);
   const { firestore } = dependencies;
   const gateway = await startFakeGateway({ host, port: ports.gateway });
   const smtpServer = await startSmtpServer(ports.smtp);

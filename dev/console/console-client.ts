@@ -13,7 +13,7 @@ import type { PushMessage } from '@/functions/src/messaging/push-sender';
 import type { RestaurantEvent } from '@/functions/src/restaurants/restaurant-event';
 import type { LedgerEntry } from '@/test/fakes/gateway-state';
 
-import type { PriceChange } from './api/catalog-router';
+import type { ItemPriceUpdate } from './api/catalog-router';
 import type { RecordedPush } from './api/message-router';
 
 /** Returns the typed client of the console's JSON API. Recorded lists are oldest first. */
@@ -40,7 +40,7 @@ export function createConsoleClient(consoleUrl: string) {
     listRestaurants: () => requestJson<Restaurant[]>('/restaurants'),
     getMenu: (restaurantId: string) =>
       requestJson<MenuCategory[]>(`/restaurants/${restaurantId}/menu`),
-    setPrice: (change: PriceChange) => requestJson('/prices', change),
+    setPrice: (change: ItemPriceUpdate) => requestJson('/prices', change),
     listKitchenOrders: async () => z.array(orderSchema).parse(await requestJson('/kitchen/orders')),
     listKitchenEvents: (orderId: string) =>
       requestJson<RestaurantEvent[]>(`/kitchen/events?orderId=${orderId}`),

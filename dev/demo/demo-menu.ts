@@ -10,25 +10,25 @@ interface DemoOptionGroup extends Pick<OptionGroup, 'name' | 'minPick' | 'maxPic
   soldOutOptionName?: string;
 }
 
-interface DishDetails {
+interface ItemDetails {
   description: string;
   optionGroups?: DemoOptionGroup[];
   isSoldOut?: boolean;
 }
 
-export function defineDish(
+export function defineItem(
   name: string,
   priceCents: number,
   photoName: PhotoName,
-  details: DishDetails,
+  details: ItemDetails,
 ) {
   return { name, priceCents, photoName, ...details };
 }
 
-type DemoDish = ReturnType<typeof defineDish>;
+type DemoItem = ReturnType<typeof defineItem>;
 
 /** Keyed by category name, in display order. */
-export type DemoMenu = Record<string, DemoDish[]>;
+export type DemoMenu = Record<string, DemoItem[]>;
 
 function buildOptionGroup(itemId: string, group: DemoOptionGroup): OptionGroup {
   const { priceDeltaCents, soldOutOptionName, ...fields } = group;
@@ -44,9 +44,9 @@ function buildOptionGroup(itemId: string, group: DemoOptionGroup): OptionGroup {
   };
 }
 
-function buildItem(restaurantName: string, dish: DemoDish, consoleUrl: string): MenuItem {
-  const { photoName, optionGroups = [], isSoldOut, ...fields } = dish;
-  const id = getDemoId(restaurantName, dish.name);
+function buildItem(restaurantName: string, item: DemoItem, consoleUrl: string): MenuItem {
+  const { photoName, optionGroups = [], isSoldOut, ...fields } = item;
+  const id = getDemoId(restaurantName, item.name);
   return {
     ...fields,
     id,
@@ -61,10 +61,10 @@ export function buildMenu(
   menu: DemoMenu,
   consoleUrl: string,
 ): MenuCategory[] {
-  return Object.entries(menu).map(([name, dishes], index) => ({
+  return Object.entries(menu).map(([name, items], index) => ({
     id: getDemoId(restaurantName, 'categories', name),
     name,
     sort: index,
-    items: dishes.map((dish) => buildItem(restaurantName, dish, consoleUrl)),
+    items: items.map((item) => buildItem(restaurantName, item, consoleUrl)),
   }));
 }

@@ -11,7 +11,7 @@ import { FAKE_GATEWAY_API_KEY } from '@/test/fakes/fake-gateway';
 import { createRecordingPushSender } from './recording-push-sender';
 
 /** Returns the production clients, connected to the emulators and stand-ins on `ports`. */
-export function createDevDependencies(ports: Ports): Dependencies {
+export function createDevFunctionDependencies(ports: Ports): Dependencies {
   const urls = getUrls(ports);
   // Without serviceAccountId, the Admin SDK requests it from the cloud metadata server.
   const app = initializeApp({

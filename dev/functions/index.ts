@@ -3,9 +3,9 @@ import { onRequest } from 'firebase-functions/https';
 import { getPorts } from '@/dev/ports';
 import { createFunctions } from '@/functions/src/create-functions';
 
-import { createDevDependencies } from './dependencies';
+import { createDevFunctionDependencies } from './dependencies';
 
-const dependencies = createDevDependencies(getPorts());
+const dependencies = createDevFunctionDependencies(getPorts());
 const functions = createFunctions(() => dependencies);
 
 export = {

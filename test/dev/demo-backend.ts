@@ -1,6 +1,6 @@
 import { buildDemoRestaurants } from '@/dev/demo/demo-catalog';
 import { findByName } from '@/dev/demo/find-by-name';
-import { createDevDependencies } from '@/dev/functions/dependencies';
+import { createDevFunctionDependencies } from '@/dev/functions/dependencies';
 import type { AutoAdvanceRequest } from '@/dev/kitchen/auto-advance';
 import { getPorts } from '@/dev/ports';
 import type { Order, OrderStatus } from '@/domain/schemas/order';
@@ -11,7 +11,7 @@ import { DEV_URLS, devConsole } from '@/test/support/dev-servers';
 import { buildOrderRequest } from '@/test/support/order-builders';
 import { waitUntil } from '@/test/support/wait-until';
 
-export const dependencies = createDevDependencies(getPorts());
+export const dependencies = createDevFunctionDependencies(getPorts());
 
 afterAll(() => dependencies.firestore.terminate());
 

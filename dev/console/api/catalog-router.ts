@@ -7,19 +7,19 @@ import { menuCategorySchema } from '@/domain/schemas/menu';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
 import { parseSnapshot } from '@/domain/snapshot';
 
-const priceChangeSchema = z.object({
+const itemPriceUpdateSchema = z.object({
   restaurantId: idSchema,
   itemId: idSchema,
   priceCents: centsSchema,
 });
-export type PriceChange = z.infer<typeof priceChangeSchema>;
+export type ItemPriceUpdate = z.infer<typeof itemPriceUpdateSchema>;
 
 function getMenuQuery(firestore: Firestore, restaurantId: string) {
   return firestore.collection(`restaurants/${restaurantId}/menuCategories`).orderBy('sort');
 }
 
 /** Returns false if the restaurant's menu has no item `itemId`. */
-async function setItemPrice(firestore: Firestore, change: PriceChange): Promise<boolean> {
+async function setItemPrice(firestore: Firestore, change: ItemPriceUpdate): Promise<boolean> {
   const { restaurantId, itemId, priceCents } = change;
   const { docs } = await getMenuQuery(firestore, restaurantId).get();
   const reference = docs.find((snapshot) =>
@@ -47,7 +47,7 @@ export function createCatalogRouter(firestore: Firestore): Router {
       response.json(docs.map((snapshot) => parseSnapshot(menuCategorySchema, snapshot)));
     })
     .post('/prices', async ({ body }, response) => {
-      const change = priceChangeSchema.parse(body);
+      const change = itemPriceUpdateSchema.parse(body);
       if (await setItemPrice(firestore, change)) response.json({});
       else response.status(404).json({ error: `Item ${change.itemId} is not on the menu` });
     });

@@ -1,13 +1,12 @@
 import { useSyncExternalStore } from 'react';
 
-import { SupportPanel } from '@/dev/console/support/support-panel';
-
 import { ChargePanel } from './charge-panel';
 import { EmailPanel } from './email-panel';
 import { ErrorToast } from './error-toast';
 import { KitchenPanel } from './kitchen/kitchen-panel';
 import { MenuPanel } from './menus/menu-panel';
 import { PushPanel } from './push-panel';
+import { SupportPanel } from './support/support-panel';
 
 const TABS = [
   { hash: '#kitchen', label: 'Kitchen', Panel: KitchenPanel },

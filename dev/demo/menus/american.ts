@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const BUN = {
   name: 'Bun',
@@ -33,38 +33,38 @@ const BREAKFAST_SIDES = {
 
 export const BURGER_MENU = {
   Burgers: [
-    defineDish('Cheeseburger', 1100, 'cheeseburger', {
+    defineItem('Cheeseburger', 1100, 'cheeseburger', {
       description: 'Grass-fed beef, cheddar, lettuce, pickles and house sauce.',
       optionGroups: [BUN, BURGER_EXTRAS],
     }),
-    defineDish('Bacon Cheeseburger', 1350, 'bacon-cheeseburger', {
+    defineItem('Bacon Cheeseburger', 1350, 'bacon-cheeseburger', {
       description: 'Thick applewood bacon, cheddar and tomato.',
       optionGroups: [BUN, BURGER_EXTRAS],
     }),
-    defineDish('Fried Chicken Sandwich', 1300, 'fried-chicken-sandwich', {
+    defineItem('Fried Chicken Sandwich', 1300, 'fried-chicken-sandwich', {
       description: 'Buttermilk thigh with lettuce, cheese and pepper mayo.',
       optionGroups: [BUN],
     }),
-    defineDish('Black Bean Burger', 1200, 'veggie-burger', {
+    defineItem('Black Bean Burger', 1200, 'veggie-burger', {
       description: 'A patty of black beans and roasted mushrooms, made here.',
       optionGroups: [BUN, BURGER_EXTRAS],
     }),
   ],
   Sides: [
-    defineDish('Fries', 450, 'french-fries', {
+    defineItem('Fries', 450, 'french-fries', {
       description: 'Russets, cut by hand and fried twice.',
       optionGroups: [DIPS],
     }),
-    defineDish('Onion Rings', 600, 'onion-rings', {
+    defineItem('Onion Rings', 600, 'onion-rings', {
       description: 'Sweet onions in a crunchy crumb.',
       optionGroups: [DIPS],
     }),
   ],
   'Shakes and sweets': [
-    defineDish('Strawberry Shake', 700, 'strawberry-milkshake', {
+    defineItem('Strawberry Shake', 700, 'strawberry-milkshake', {
       description: 'Vanilla custard spun with ripe strawberries.',
     }),
-    defineDish('Chocolate Chip Cookie', 300, 'chocolate-chip-cookies', {
+    defineItem('Chocolate Chip Cookie', 300, 'chocolate-chip-cookies', {
       description: 'Brown butter and dark chocolate.',
     }),
   ],
@@ -72,40 +72,40 @@ export const BURGER_MENU = {
 
 export const DINER_MENU = {
   'Breakfast all day': [
-    defineDish('Buttermilk Pancakes', 1150, 'pancakes', {
+    defineItem('Buttermilk Pancakes', 1150, 'pancakes', {
       description: 'A tall stack with strawberries and maple syrup.',
       optionGroups: [BREAKFAST_SIDES],
     }),
-    defineDish('Griddled Muffin', 425, 'blueberry-muffins', {
+    defineItem('Griddled Muffin', 425, 'blueberry-muffins', {
       description: 'A blueberry muffin, split and toasted in butter.',
     }),
   ],
   Plates: [
-    defineDish('Steak and Fries', 2400, 'steak-and-fries', {
+    defineItem('Steak and Fries', 2400, 'steak-and-fries', {
       description: 'An 8-ounce hanger steak with herb butter.',
       optionGroups: [DONENESS],
     }),
-    defineDish('Diner Burger', 1300, 'cheeseburger', {
+    defineItem('Diner Burger', 1300, 'cheeseburger', {
       description: 'Two thin patties with American cheese.',
       optionGroups: [BUN, BURGER_EXTRAS],
     }),
-    defineDish('Chicken Caesar Salad', 1350, 'chicken-caesar-salad', {
+    defineItem('Chicken Caesar Salad', 1350, 'chicken-caesar-salad', {
       description: 'Grilled chicken, romaine and garlic croutons.',
     }),
   ],
   'From the case': [
-    defineDish('Chocolate Layer Cake', 750, 'chocolate-cake', {
+    defineItem('Chocolate Layer Cake', 750, 'chocolate-cake', {
       description: 'Devil’s food with fudge frosting.',
     }),
-    defineDish('Berry Cheesecake', 775, 'berry-cheesecake', {
+    defineItem('Berry Cheesecake', 775, 'berry-cheesecake', {
       description: 'Graham crust and a spoonful of mixed berries.',
     }),
   ],
   Drinks: [
-    defineDish('Orange Juice', 450, 'orange-juice', {
+    defineItem('Orange Juice', 450, 'orange-juice', {
       description: 'Squeezed to order.',
     }),
-    defineDish('Hot Chocolate', 425, 'hot-chocolate', {
+    defineItem('Hot Chocolate', 425, 'hot-chocolate', {
       description: 'With plenty of whipped cream.',
     }),
   ],

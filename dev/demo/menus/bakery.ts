@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const CUP_SIZE = {
   name: 'Size',
@@ -21,41 +21,41 @@ const SLICING = {
 
 export const BAKERY_MENU = {
   Pastries: [
-    defineDish('Butter Croissant', 425, 'croissants', {
+    defineItem('Butter Croissant', 425, 'croissants', {
       description: 'Laminated over three days with cultured butter.',
     }),
-    defineDish('Pain au Chocolat', 475, 'pain-au-chocolat', {
+    defineItem('Pain au Chocolat', 475, 'pain-au-chocolat', {
       description: 'Two batons of dark chocolate in croissant dough.',
     }),
-    defineDish('Cardamom Bun', 500, 'cardamom-bun', {
+    defineItem('Cardamom Bun', 500, 'cardamom-bun', {
       description: 'Knotted by hand with freshly ground cardamom.',
     }),
-    defineDish('Blueberry Muffin', 400, 'blueberry-muffins', {
+    defineItem('Blueberry Muffin', 400, 'blueberry-muffins', {
       description: 'Sour cream batter and a crackly sugar top.',
     }),
   ],
   'Bread and sweets': [
-    defineDish('Country Sourdough', 950, 'sourdough-loaf', {
+    defineItem('Country Sourdough', 950, 'sourdough-loaf', {
       description: 'Stone-milled wheat with a dark, blistered crust.',
       optionGroups: [SLICING],
     }),
-    defineDish('Chocolate Chip Cookie', 350, 'chocolate-chip-cookies', {
+    defineItem('Chocolate Chip Cookie', 350, 'chocolate-chip-cookies', {
       description: 'Rye flour, dark chocolate and sea salt.',
     }),
-    defineDish('Fudge Brownie', 425, 'brownies', {
+    defineItem('Fudge Brownie', 425, 'brownies', {
       description: 'Dense in the middle, with a paper-thin crust.',
     }),
   ],
   Coffee: [
-    defineDish('Cappuccino', 450, 'cappuccino', {
+    defineItem('Cappuccino', 450, 'cappuccino', {
       description: 'A double shot of our house espresso.',
       optionGroups: [CUP_SIZE, MILK],
     }),
-    defineDish('Cold Brew', 475, 'cold-brew-coffee', {
+    defineItem('Cold Brew', 475, 'cold-brew-coffee', {
       description: 'Steeped overnight, with notes of cocoa and cherry.',
       optionGroups: [CUP_SIZE, MILK],
     }),
-    defineDish('Hot Chocolate', 425, 'hot-chocolate', {
+    defineItem('Hot Chocolate', 425, 'hot-chocolate', {
       description: 'Melted ganache and steamed milk.',
       optionGroups: [CUP_SIZE, MILK],
     }),

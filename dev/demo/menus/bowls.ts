@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const BASE = {
   name: 'Base',
@@ -27,37 +27,37 @@ const TOPPINGS = {
 
 export const BOWL_MENU = {
   Bowls: [
-    defineDish('Salmon Poke Bowl', 1700, 'salmon-poke-bowl', {
+    defineItem('Salmon Poke Bowl', 1700, 'salmon-poke-bowl', {
       description: 'Raw salmon with mango, avocado and black sesame.',
       optionGroups: [BASE, DRESSING, TOPPINGS],
     }),
-    defineDish('Chickpea Avocado Bowl', 1400, 'chickpea-avocado-bowl', {
+    defineItem('Chickpea Avocado Bowl', 1400, 'chickpea-avocado-bowl', {
       description: 'Roasted squash, chickpeas and crunchy vegetables.',
       optionGroups: [BASE, DRESSING, TOPPINGS],
     }),
-    defineDish('Chicken Katsu Bowl', 1550, 'chicken-katsu-bowl', {
+    defineItem('Chicken Katsu Bowl', 1550, 'chicken-katsu-bowl', {
       description: 'A crisp cutlet with nori and katsu sauce.',
       optionGroups: [BASE, TOPPINGS],
     }),
   ],
   Salads: [
-    defineDish('Seared Salmon Salad', 1800, 'salmon-salad', {
+    defineItem('Seared Salmon Salad', 1800, 'salmon-salad', {
       description: 'Little gems, cherry tomatoes and lemon.',
       optionGroups: [DRESSING],
     }),
-    defineDish('Feta and Tomato Salad', 1200, 'greek-salad', {
+    defineItem('Feta and Tomato Salad', 1200, 'greek-salad', {
       description: 'Baby spinach, olives and cucumber.',
       optionGroups: [DRESSING, TOPPINGS],
     }),
   ],
   'Sides and drinks': [
-    defineDish('Edamame', 450, 'edamame', {
+    defineItem('Edamame', 450, 'edamame', {
       description: 'Chilled, with red sea salt.',
     }),
-    defineDish('Miso Soup', 375, 'miso-soup', {
+    defineItem('Miso Soup', 375, 'miso-soup', {
       description: 'With tofu and wakame.',
     }),
-    defineDish('Fresh Orange Juice', 550, 'orange-juice', {
+    defineItem('Fresh Orange Juice', 550, 'orange-juice', {
       description: 'Four oranges and nothing else.',
     }),
   ],

@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const RICE = {
   name: 'Rice',
@@ -21,42 +21,42 @@ const SAUCES = {
 
 export const CHINESE_MENU = {
   Dumplings: [
-    defineDish('Soup Dumplings', 1300, 'soup-dumplings', {
+    defineItem('Soup Dumplings', 1300, 'soup-dumplings', {
       description: 'Eight pork xiao long bao, pleated and steamed to order.',
       optionGroups: [SAUCES],
     }),
-    defineDish('Har Gow', 900, 'har-gow', {
+    defineItem('Har Gow', 900, 'har-gow', {
       description: 'Shrimp and bamboo shoot in a translucent wrapper.',
       optionGroups: [SAUCES],
     }),
-    defineDish('Potstickers', 950, 'gyoza', {
+    defineItem('Potstickers', 950, 'gyoza', {
       description: 'Chicken and napa cabbage, crisp on one side.',
       optionGroups: [SAUCES],
     }),
-    defineDish('Wonton Soup', 1050, 'wonton-soup', {
+    defineItem('Wonton Soup', 1050, 'wonton-soup', {
       description: 'Pork wontons in chicken broth with white pepper.',
     }),
   ],
   Mains: [
-    defineDish('Mapo Tofu', 1500, 'mapo-tofu', {
+    defineItem('Mapo Tofu', 1500, 'mapo-tofu', {
       description: 'Soft tofu and minced beef with Sichuan peppercorn.',
       optionGroups: [RICE],
     }),
-    defineDish('General Tso’s Chicken', 1650, 'general-tso-chicken', {
+    defineItem('General Tso’s Chicken', 1650, 'general-tso-chicken', {
       description: 'Crisp thigh meat with dried chiles and sesame.',
       optionGroups: [RICE],
     }),
-    defineDish('Sweet and Sour Pork', 1600, 'sweet-and-sour-pork', {
+    defineItem('Sweet and Sour Pork', 1600, 'sweet-and-sour-pork', {
       description: 'With fresh pineapple, peppers and hawthorn sauce.',
       optionGroups: [RICE],
     }),
   ],
   'Noodles and rice': [
-    defineDish('Chow Mein', 1300, 'chow-mein', {
+    defineItem('Chow Mein', 1300, 'chow-mein', {
       description: 'Egg noodles, bean sprouts and scallion from a very hot wok.',
       optionGroups: [PROTEIN],
     }),
-    defineDish('House Fried Rice', 1250, 'fried-rice', {
+    defineItem('House Fried Rice', 1250, 'fried-rice', {
       description: 'Egg, cashews and aged soy sauce.',
       optionGroups: [PROTEIN],
     }),

@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const SPICE_LEVEL = {
   name: 'Spice level',
@@ -21,44 +21,44 @@ const NAAN_STYLE = {
 
 export const INDIAN_MENU = {
   Curries: [
-    defineDish('Butter Chicken', 1750, 'butter-chicken', {
+    defineItem('Butter Chicken', 1750, 'butter-chicken', {
       description: 'Tandoori chicken in tomato, cream and fenugreek.',
       optionGroups: [SPICE_LEVEL, SIDES],
     }),
-    defineDish('Paneer Tikka Masala', 1650, 'paneer-tikka-masala', {
+    defineItem('Paneer Tikka Masala', 1650, 'paneer-tikka-masala', {
       description: 'Charred paneer and peppers in a rich onion gravy.',
       optionGroups: [SPICE_LEVEL, SIDES],
     }),
-    defineDish('Palak Paneer', 1600, 'palak-paneer', {
+    defineItem('Palak Paneer', 1600, 'palak-paneer', {
       description: 'Fresh cheese in spinach with ginger and cumin.',
       optionGroups: [SPICE_LEVEL, SIDES],
     }),
-    defineDish('Chana Masala', 1400, 'chana-masala', {
+    defineItem('Chana Masala', 1400, 'chana-masala', {
       description: 'Chickpeas stewed with tomato and dried mango.',
       optionGroups: [SPICE_LEVEL, SIDES],
     }),
-    defineDish('Dal Tadka', 1300, 'dal-tadka', {
+    defineItem('Dal Tadka', 1300, 'dal-tadka', {
       description: 'Yellow lentils finished with sizzling ghee, garlic and chile.',
       optionGroups: [SIDES],
     }),
   ],
   'House specialties': [
-    defineDish('Lamb Biryani', 1950, 'biryani', {
+    defineItem('Lamb Biryani', 1950, 'biryani', {
       description: 'Saffron basmati layered with lamb and fried onions.',
       optionGroups: [SPICE_LEVEL],
     }),
-    defineDish('Chicken Tikka', 1600, 'chicken-tikka', {
+    defineItem('Chicken Tikka', 1600, 'chicken-tikka', {
       description: 'Marinated overnight in yogurt, with mint chutney.',
     }),
-    defineDish('Masala Dosa', 1350, 'masala-dosa', {
+    defineItem('Masala Dosa', 1350, 'masala-dosa', {
       description: 'A crisp crêpe around spiced potato, with sambar and chutneys.',
     }),
   ],
   'Snacks and breads': [
-    defineDish('Samosas', 650, 'samosas', {
+    defineItem('Samosas', 650, 'samosas', {
       description: 'Two pastries of potato and peas, with tamarind chutney.',
     }),
-    defineDish('Naan', 375, 'naan', {
+    defineItem('Naan', 375, 'naan', {
       description: 'Baked to order on the wall of the tandoor.',
       optionGroups: [NAAN_STYLE],
     }),

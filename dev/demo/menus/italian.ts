@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const PASTA = {
   name: 'Pasta',
@@ -15,34 +15,34 @@ const ADDITIONS = {
 
 export const ITALIAN_MENU = {
   Pasta: [
-    defineDish('Spaghetti Carbonara', 1900, 'spaghetti-carbonara', {
+    defineItem('Spaghetti Carbonara', 1900, 'spaghetti-carbonara', {
       description: 'Guanciale, egg yolk, pecorino and black pepper.',
       optionGroups: [PASTA],
     }),
-    defineDish('Linguine al Pesto', 1800, 'pesto-pasta', {
+    defineItem('Linguine al Pesto', 1800, 'pesto-pasta', {
       description: 'Basil, pine nuts and Ligurian olive oil.',
       optionGroups: [PASTA, ADDITIONS],
     }),
-    defineDish('Lasagna', 2100, 'lasagna', {
+    defineItem('Lasagna', 2100, 'lasagna', {
       description: 'Seven layers with slow beef ragù and béchamel.',
     }),
   ],
   Antipasti: [
-    defineDish('Bruschetta', 900, 'bruschetta', {
+    defineItem('Bruschetta', 900, 'bruschetta', {
       description: 'Grilled bread rubbed with garlic, under ripe tomatoes.',
     }),
-    defineDish('Burrata', 1450, 'burrata-tomato-salad', {
+    defineItem('Burrata', 1450, 'burrata-tomato-salad', {
       description: 'With cherry tomatoes, basil and aged balsamic.',
     }),
-    defineDish('Country Bread', 500, 'sourdough-loaf', {
+    defineItem('Country Bread', 500, 'sourdough-loaf', {
       description: 'Half a loaf, with olive oil for dipping.',
     }),
   ],
   Dolci: [
-    defineDish('Tiramisù', 900, 'tiramisu', {
+    defineItem('Tiramisù', 900, 'tiramisu', {
       description: 'Mascarpone, espresso and a little Marsala.',
     }),
-    defineDish('Torta al Cioccolato', 900, 'chocolate-cake', {
+    defineItem('Torta al Cioccolato', 900, 'chocolate-cake', {
       description: 'Flourless chocolate and hazelnut cake.',
     }),
   ],

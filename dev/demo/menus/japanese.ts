@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const NOODLE_FIRMNESS = {
   name: 'Noodle firmness',
@@ -28,39 +28,39 @@ const CONDIMENTS = {
 
 export const RAMEN_MENU = {
   Ramen: [
-    defineDish('Tonkotsu Ramen', 1800, 'tonkotsu-ramen', {
+    defineItem('Tonkotsu Ramen', 1800, 'tonkotsu-ramen', {
       description: 'Pork broth simmered for 18 hours, with chashu, greens and egg.',
       optionGroups: [NOODLE_FIRMNESS, RAMEN_TOPPINGS],
     }),
-    defineDish('Shoyu Chashu Ramen', 1750, 'chashu-ramen', {
+    defineItem('Shoyu Chashu Ramen', 1750, 'chashu-ramen', {
       description: 'Clear chicken and soy broth with torched pork belly and nori.',
       optionGroups: [NOODLE_FIRMNESS, RAMEN_TOPPINGS],
     }),
   ],
   'Rice and noodles': [
-    defineDish('Chicken Katsu Don', 1550, 'chicken-katsu-bowl', {
+    defineItem('Chicken Katsu Don', 1550, 'chicken-katsu-bowl', {
       description: 'A panko cutlet simmered with egg and onion, over rice.',
     }),
-    defineDish('Gyudon', 1500, 'bulgogi-rice-bowl', {
+    defineItem('Gyudon', 1500, 'bulgogi-rice-bowl', {
       description: 'Thin-sliced beef in sweet dashi with pickled ginger.',
     }),
-    defineDish('Yakisoba', 1400, 'chow-mein', {
+    defineItem('Yakisoba', 1400, 'chow-mein', {
       description: 'Griddled noodles with cabbage, scallion and tangy sauce.',
     }),
   ],
   'Small plates': [
-    defineDish('Pork Gyoza', 850, 'gyoza', {
+    defineItem('Pork Gyoza', 850, 'gyoza', {
       description: 'Five pan-fried dumplings with black vinegar.',
     }),
-    defineDish('Edamame', 500, 'edamame', {
+    defineItem('Edamame', 500, 'edamame', {
       description: 'Steamed and tossed with flaky salt.',
     }),
-    defineDish('Spicy Karaage', 950, 'korean-fried-chicken', {
+    defineItem('Spicy Karaage', 950, 'korean-fried-chicken', {
       description: 'Twice-fried chicken thigh in a chile and soy glaze.',
     }),
   ],
   Drinks: [
-    defineDish('Yuzu Lemonade', 475, 'mint-lemonade', {
+    defineItem('Yuzu Lemonade', 475, 'mint-lemonade', {
       description: 'Sparkling, with yuzu juice and shiso.',
     }),
   ],
@@ -68,37 +68,37 @@ export const RAMEN_MENU = {
 
 export const SUSHI_MENU = {
   Sets: [
-    defineDish('Chef’s Nigiri', 2900, 'nigiri-assortment', {
+    defineItem('Chef’s Nigiri', 2900, 'nigiri-assortment', {
       description: 'Nine pieces chosen from the morning’s delivery.',
       optionGroups: [CONDIMENTS],
     }),
-    defineDish('Platter for Two', 4800, 'sushi-platter', {
+    defineItem('Platter for Two', 4800, 'sushi-platter', {
       description: 'Salmon sashimi, six nigiri and three rolls.',
       optionGroups: [CONDIMENTS],
     }),
-    defineDish('Salmon Chirashi', 2100, 'salmon-poke-bowl', {
+    defineItem('Salmon Chirashi', 2100, 'salmon-poke-bowl', {
       description: 'Diced salmon, avocado and sesame over seasoned rice.',
       optionGroups: [CONDIMENTS],
     }),
   ],
   'Nigiri and rolls': [
-    defineDish('Salmon Nigiri', 700, 'salmon-nigiri', {
+    defineItem('Salmon Nigiri', 700, 'salmon-nigiri', {
       description: 'Two pieces of king salmon, brushed with soy.',
       optionGroups: [CONDIMENTS],
     }),
-    defineDish('California Roll', 950, 'california-roll', {
+    defineItem('California Roll', 950, 'california-roll', {
       description: 'Dungeness crab, avocado and cucumber, rolled in tobiko.',
       optionGroups: [CONDIMENTS],
     }),
   ],
   Starters: [
-    defineDish('Miso Soup', 400, 'miso-soup', {
+    defineItem('Miso Soup', 400, 'miso-soup', {
       description: 'White miso with silken tofu and wakame.',
     }),
-    defineDish('Garlic Edamame', 600, 'edamame', {
+    defineItem('Garlic Edamame', 600, 'edamame', {
       description: 'Tossed in the pan with garlic and sesame oil.',
     }),
-    defineDish('Shrimp Gyoza', 900, 'gyoza', {
+    defineItem('Shrimp Gyoza', 900, 'gyoza', {
       description: 'Five dumplings with ponzu.',
     }),
   ],

@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const PROTEIN = {
   name: 'Protein',
@@ -27,39 +27,39 @@ const EXTRAS = {
 
 export const KOREAN_MENU = {
   'Rice bowls': [
-    defineDish('Bibimbap', 1500, 'bibimbap', {
+    defineItem('Bibimbap', 1500, 'bibimbap', {
       description: 'Seasoned vegetables, a fried egg and gochujang over rice.',
       optionGroups: [PROTEIN, EXTRAS],
     }),
-    defineDish('Bulgogi Bowl', 1700, 'bulgogi-rice-bowl', {
+    defineItem('Bulgogi Bowl', 1700, 'bulgogi-rice-bowl', {
       description: 'Ribeye marinated in pear and soy, with scallion salad.',
       optionGroups: [EXTRAS],
     }),
-    defineDish('Kimchi Fried Rice', 1400, 'kimchi-fried-rice', {
+    defineItem('Kimchi Fried Rice', 1400, 'kimchi-fried-rice', {
       description: 'Aged kimchi, bacon and seaweed under a runny egg.',
       optionGroups: [EXTRAS],
     }),
   ],
   'House favorites': [
-    defineDish('Korean Fried Chicken', 1600, 'korean-fried-chicken', {
+    defineItem('Korean Fried Chicken', 1600, 'korean-fried-chicken', {
       description: 'Fried twice so that it stays crisp, with pickled radish.',
       optionGroups: [PORTION, GLAZE],
     }),
-    defineDish('Soft Tofu Stew', 1550, 'tofu-stew', {
+    defineItem('Soft Tofu Stew', 1550, 'tofu-stew', {
       description: 'Silken tofu in a chile and anchovy broth, with rice.',
       optionGroups: [PROTEIN],
     }),
-    defineDish('Japchae', 1450, 'japchae', {
+    defineItem('Japchae', 1450, 'japchae', {
       description: 'Sweet potato noodles with spinach, mushrooms and sesame.',
       optionGroups: [PROTEIN],
     }),
   ],
   Snacks: [
-    defineDish('Tteokbokki', 1100, 'tteokbokki', {
+    defineItem('Tteokbokki', 1100, 'tteokbokki', {
       description: 'Chewy rice cakes and fish cake in sweet, hot sauce.',
       optionGroups: [EXTRAS],
     }),
-    defineDish('Mandu', 850, 'gyoza', {
+    defineItem('Mandu', 850, 'gyoza', {
       description: 'Five pork and chive dumplings, folded by hand.',
     }),
   ],

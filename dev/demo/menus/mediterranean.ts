@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const SAUCES = {
   name: 'Sauces',
@@ -21,37 +21,37 @@ const MEAT = {
 
 export const LEBANESE_MENU = {
   'Wraps and bowls': [
-    defineDish('Chicken Shawarma', 1250, 'shawarma-wrap', {
+    defineItem('Chicken Shawarma', 1250, 'shawarma-wrap', {
       description: 'Carved from the spit and rolled with pickles and tomato.',
       optionGroups: [SAUCES],
     }),
-    defineDish('Falafel Bowl', 1400, 'falafel-bowl', {
+    defineItem('Falafel Bowl', 1400, 'falafel-bowl', {
       description: 'Herb falafel with hummus, tomato and seasonal vegetables.',
       optionGroups: [SAUCES],
     }),
-    defineDish('Mixed Grill', 2100, 'mixed-grill-pita', {
+    defineItem('Mixed Grill', 2100, 'mixed-grill-pita', {
       description: 'Kafta, lamb and chicken skewers on warm flatbread.',
       optionGroups: [SAUCES],
     }),
   ],
   Mezze: [
-    defineDish('Hummus', 800, 'hummus', {
+    defineItem('Hummus', 800, 'hummus', {
       description: 'Whipped with tahini and topped with warm chickpeas.',
       optionGroups: [BREAD],
     }),
-    defineDish('Tabbouleh', 850, 'tabbouleh', {
+    defineItem('Tabbouleh', 850, 'tabbouleh', {
       description: 'Parsley, mint, tomato and a little bulgur, with lemon.',
     }),
-    defineDish('Labneh', 750, 'yogurt-dip', {
+    defineItem('Labneh', 750, 'yogurt-dip', {
       description: 'Strained yogurt with mint, sumac and olive oil.',
       optionGroups: [BREAD],
     }),
   ],
   'Sweets and drinks': [
-    defineDish('Baklava', 500, 'baklava', {
+    defineItem('Baklava', 500, 'baklava', {
       description: 'Two pieces with pistachio and orange blossom syrup.',
     }),
-    defineDish('Mint Lemonade', 450, 'mint-lemonade', {
+    defineItem('Mint Lemonade', 450, 'mint-lemonade', {
       description: 'With a drop of rose water.',
     }),
   ],
@@ -59,35 +59,35 @@ export const LEBANESE_MENU = {
 
 export const GREEK_MENU = {
   'From the grill': [
-    defineDish('Souvlaki Plate', 1900, 'souvlaki-plate', {
+    defineItem('Souvlaki Plate', 1900, 'souvlaki-plate', {
       description: 'Three charcoal skewers with fries, tomato and onion.',
       optionGroups: [MEAT, BREAD],
     }),
-    defineDish('Gyro', 1300, 'mixed-grill-pita', {
+    defineItem('Gyro', 1300, 'mixed-grill-pita', {
       description: 'In grilled pita with tzatziki and red onion.',
       optionGroups: [MEAT],
     }),
-    defineDish('Grilled Salmon Salad', 2000, 'salmon-salad', {
+    defineItem('Grilled Salmon Salad', 2000, 'salmon-salad', {
       description: 'Over greens with lemon and oregano dressing.',
     }),
   ],
   'Small plates': [
-    defineDish('Village Salad', 1200, 'greek-salad', {
+    defineItem('Village Salad', 1200, 'greek-salad', {
       description: 'Tomato, cucumber, Kalamata olives and barrel-aged feta.',
     }),
-    defineDish('Tzatziki', 700, 'yogurt-dip', {
+    defineItem('Tzatziki', 700, 'yogurt-dip', {
       description: 'Sheep’s milk yogurt, cucumber and garlic, with pita.',
       optionGroups: [BREAD],
     }),
-    defineDish('Chickpea Fritters', 950, 'falafel-bowl', {
+    defineItem('Chickpea Fritters', 950, 'falafel-bowl', {
       description: 'Fried with dill and mint, as on Sifnos.',
     }),
-    defineDish('Oregano Fries', 600, 'french-fries', {
+    defineItem('Oregano Fries', 600, 'french-fries', {
       description: 'Fried in olive oil and dusted with mizithra.',
     }),
   ],
   Desserts: [
-    defineDish('Walnut Baklava', 600, 'baklava', {
+    defineItem('Walnut Baklava', 600, 'baklava', {
       description: 'Layers of filo with cinnamon and thyme honey.',
     }),
   ],

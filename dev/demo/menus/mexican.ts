@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const FILLING = {
   name: 'Filling',
@@ -26,50 +26,50 @@ const EXTRAS = {
 
 export const MEXICAN_MENU = {
   Tacos: [
-    defineDish('Beef Tacos', 725, 'beef-tacos', {
+    defineItem('Beef Tacos', 725, 'beef-tacos', {
       description: 'Two corn tortillas with carne asada, onion, cilantro and radish.',
       optionGroups: [SALSA, EXTRAS],
     }),
-    defineDish('Tacos al Pastor', 700, 'tacos-al-pastor', {
+    defineItem('Tacos al Pastor', 700, 'tacos-al-pastor', {
       description: 'Two tacos of achiote pork from the spit, with pineapple.',
       optionGroups: [SALSA, EXTRAS],
     }),
-    defineDish('Shrimp Tacos', 875, 'shrimp-tacos', {
+    defineItem('Shrimp Tacos', 875, 'shrimp-tacos', {
       description: 'Two tacos with grilled shrimp, red cabbage and chipotle crema.',
       optionGroups: [SALSA, EXTRAS],
     }),
   ],
   'Burritos and plates': [
-    defineDish('Burrito', 1250, 'burrito', {
+    defineItem('Burrito', 1250, 'burrito', {
       description: 'Rice, pinto beans, cheese and salsa in a griddled flour tortilla.',
       optionGroups: [FILLING, SALSA, EXTRAS],
     }),
-    defineDish('Burrito Bowl', 1300, 'burrito-bowl', {
+    defineItem('Burrito Bowl', 1300, 'burrito-bowl', {
       description: 'Cilantro rice, black beans, charred corn and romaine.',
       optionGroups: [FILLING, SALSA, EXTRAS],
     }),
-    defineDish('Quesadilla', 1050, 'quesadilla', {
+    defineItem('Quesadilla', 1050, 'quesadilla', {
       description: 'Melted Oaxaca cheese, with lime and salsa on the side.',
       optionGroups: [FILLING],
     }),
-    defineDish('Chicken Fajitas', 1700, 'chicken-fajitas', {
+    defineItem('Chicken Fajitas', 1700, 'chicken-fajitas', {
       description: 'Seared with peppers and onions, with warm tortillas.',
     }),
   ],
   'To share': [
-    defineDish('Guacamole and Chips', 800, 'guacamole-and-chips', {
+    defineItem('Guacamole and Chips', 800, 'guacamole-and-chips', {
       description: 'Mashed to order with serrano and lime.',
     }),
-    defineDish('Loaded Nachos', 1150, 'loaded-nachos', {
+    defineItem('Loaded Nachos', 1150, 'loaded-nachos', {
       description: 'Beans, queso, pico de gallo and crema.',
       optionGroups: [EXTRAS],
     }),
   ],
   'Sweets and drinks': [
-    defineDish('Churros', 550, 'churros', {
+    defineItem('Churros', 550, 'churros', {
       description: 'Rolled in cinnamon sugar, with cajeta for dipping.',
     }),
-    defineDish('Mexican Hot Chocolate', 450, 'hot-chocolate', {
+    defineItem('Mexican Hot Chocolate', 450, 'hot-chocolate', {
       description: 'Stone-ground chocolate whisked with cinnamon.',
     }),
   ],

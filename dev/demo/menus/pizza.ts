@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const PIZZA_SIZE = {
   name: 'Size',
@@ -28,48 +28,48 @@ const CRUST = {
 
 export const WOOD_FIRED_PIZZA_MENU = {
   Pizzas: [
-    defineDish('Margherita Pizza', 1500, 'margherita-pizza', {
+    defineItem('Margherita Pizza', 1500, 'margherita-pizza', {
       description: 'San Marzano tomato, fresh mozzarella, basil and olive oil.',
       optionGroups: [PIZZA_SIZE, TOPPINGS],
     }),
-    defineDish('Pepperoni Pizza', 1650, 'pepperoni-pizza', {
+    defineItem('Pepperoni Pizza', 1650, 'pepperoni-pizza', {
       description: 'Tomato, aged mozzarella and pepperoni that crisps in the fire.',
       optionGroups: [PIZZA_SIZE, TOPPINGS],
     }),
-    defineDish('BBQ Chicken Pizza', 1750, 'bbq-chicken-pizza', {
+    defineItem('BBQ Chicken Pizza', 1750, 'bbq-chicken-pizza', {
       description: 'Smoked chicken, red onion, smoked gouda and cilantro.',
       optionGroups: [PIZZA_SIZE, TOPPINGS],
     }),
-    defineDish('Four Cheese Pizza', 1700, 'four-cheese-pizza', {
+    defineItem('Four Cheese Pizza', 1700, 'four-cheese-pizza', {
       description: 'Mozzarella, fontina, gorgonzola and spoonfuls of ricotta.',
       optionGroups: [PIZZA_SIZE, TOPPINGS],
     }),
-    defineDish('Prosciutto and Arugula Pizza', 1900, 'prosciutto-arugula-pizza', {
+    defineItem('Prosciutto and Arugula Pizza', 1900, 'prosciutto-arugula-pizza', {
       description: 'Finished out of the oven with shaved parmesan and lemon.',
       optionGroups: [PIZZA_SIZE, TOPPINGS],
     }),
   ],
   Starters: [
-    defineDish('Burrata and Tomatoes', 1300, 'burrata-tomato-salad', {
+    defineItem('Burrata and Tomatoes', 1300, 'burrata-tomato-salad', {
       description: 'Marinated cherry tomatoes, basil and grilled bread.',
     }),
-    defineDish('Wood-Fired Wings', 1250, 'chicken-wings', {
+    defineItem('Wood-Fired Wings', 1250, 'chicken-wings', {
       description: 'Six wings with Calabrian chile butter and gorgonzola dip.',
     }),
-    defineDish('Chicken Caesar', 1200, 'chicken-caesar-salad', {
+    defineItem('Chicken Caesar', 1200, 'chicken-caesar-salad', {
       description: 'Romaine, roast chicken, parmesan and pizza-crust croutons.',
     }),
   ],
   Desserts: [
-    defineDish('Tiramisu', 750, 'tiramisu', {
+    defineItem('Tiramisu', 750, 'tiramisu', {
       description: 'Espresso-soaked ladyfingers under mascarpone and cocoa.',
     }),
-    defineDish('Sea Salt Brownie', 450, 'brownies', {
+    defineItem('Sea Salt Brownie', 450, 'brownies', {
       description: 'Dark chocolate, baked as the oven cools.',
     }),
   ],
   Drinks: [
-    defineDish('Mint Lemonade', 400, 'mint-lemonade', {
+    defineItem('Mint Lemonade', 400, 'mint-lemonade', {
       description: 'Squeezed every morning.',
     }),
   ],
@@ -77,36 +77,36 @@ export const WOOD_FIRED_PIZZA_MENU = {
 
 export const NEW_YORK_PIZZA_MENU = {
   'Whole pies': [
-    defineDish('Classic Pepperoni', 2400, 'pepperoni-pizza', {
+    defineItem('Classic Pepperoni', 2400, 'pepperoni-pizza', {
       description: 'An 18-inch pie with whole-milk mozzarella. Feeds three.',
       optionGroups: [CRUST, TOPPINGS],
     }),
-    defineDish('Grandma Pie', 2300, 'margherita-pizza', {
+    defineItem('Grandma Pie', 2300, 'margherita-pizza', {
       description: 'Crushed tomato, garlic, fresh mozzarella and torn basil.',
       optionGroups: [CRUST, TOPPINGS],
     }),
-    defineDish('Ricotta Pie', 2500, 'four-cheese-pizza', {
+    defineItem('Ricotta Pie', 2500, 'four-cheese-pizza', {
       description: 'Ricotta, provolone, mozzarella and pecorino.',
       optionGroups: [CRUST, TOPPINGS],
     }),
-    defineDish('Salad Pie', 2700, 'prosciutto-arugula-pizza', {
+    defineItem('Salad Pie', 2700, 'prosciutto-arugula-pizza', {
       description: 'A cheese pie piled with dressed arugula and prosciutto.',
       optionGroups: [CRUST],
     }),
   ],
   Sides: [
-    defineDish('Buffalo Wings', 1300, 'chicken-wings', {
+    defineItem('Buffalo Wings', 1300, 'chicken-wings', {
       description: 'Eight wings with celery and blue cheese.',
     }),
-    defineDish('Tomato Garlic Bread', 700, 'bruschetta', {
+    defineItem('Tomato Garlic Bread', 700, 'bruschetta', {
       description: 'Toasted semolina loaf with chopped tomato and oregano.',
     }),
-    defineDish('House Salad', 900, 'greek-salad', {
+    defineItem('House Salad', 900, 'greek-salad', {
       description: 'Greens, olives, tomato and feta in red wine vinaigrette.',
     }),
   ],
   Desserts: [
-    defineDish('New York Cheesecake', 800, 'berry-cheesecake', {
+    defineItem('New York Cheesecake', 800, 'berry-cheesecake', {
       description: 'A tall slice with berry compote.',
     }),
   ],

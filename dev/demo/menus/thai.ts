@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const PROTEIN = {
   name: 'Protein',
@@ -28,61 +28,61 @@ const RICE = {
 
 export const THAI_MENU = {
   Mains: [
-    defineDish('Pad Thai', 1450, 'pad-thai', {
+    defineItem('Pad Thai', 1450, 'pad-thai', {
       description: 'Rice noodles, tamarind, egg, bean sprouts and crushed peanuts.',
       optionGroups: [PROTEIN, THAI_SPICE_LEVEL, PAD_THAI_EXTRAS],
     }),
-    defineDish('Green Curry', 1575, 'green-curry', {
+    defineItem('Green Curry', 1575, 'green-curry', {
       description: 'Coconut milk, Thai eggplant, bamboo and sweet basil.',
       optionGroups: [PROTEIN],
     }),
-    defineDish('Massaman Curry', 1650, 'massaman-curry', {
+    defineItem('Massaman Curry', 1650, 'massaman-curry', {
       description: 'Slow-cooked with potato, carrot and roasted cashews.',
       isSoldOut: true,
     }),
-    defineDish('Pad Kra Pao', 1400, 'pad-kra-pao', {
+    defineItem('Pad Kra Pao', 1400, 'pad-kra-pao', {
       description: 'Minced pork, holy basil and a fried egg over jasmine rice.',
     }),
-    defineDish('Red Curry', 1575, 'red-curry', {
+    defineItem('Red Curry', 1575, 'red-curry', {
       description: 'Red chile paste, coconut milk, baby corn and makrut lime.',
       optionGroups: [PROTEIN, THAI_SPICE_LEVEL],
     }),
-    defineDish('Cashew Fried Rice', 1350, 'fried-rice', {
+    defineItem('Cashew Fried Rice', 1350, 'fried-rice', {
       description: 'Jasmine rice from the wok with pineapple, egg and curry powder.',
       optionGroups: [PROTEIN],
     }),
   ],
   Starters: [
-    defineDish('Chicken Satay', 1000, 'satay-skewers', {
+    defineItem('Chicken Satay', 1000, 'satay-skewers', {
       description: 'Turmeric-marinated skewers with peanut sauce and cucumber relish.',
     }),
-    defineDish('Crispy Spring Rolls', 750, 'vegetable-spring-rolls', {
+    defineItem('Crispy Spring Rolls', 750, 'vegetable-spring-rolls', {
       description: 'Cabbage, carrot and glass noodles, with sweet chile sauce.',
     }),
-    defineDish('Green Papaya Salad', 1100, 'green-papaya-salad', {
+    defineItem('Green Papaya Salad', 1100, 'green-papaya-salad', {
       description: 'Pounded to order with lime, tomato, long beans and peanuts.',
       optionGroups: [THAI_SPICE_LEVEL],
     }),
   ],
   Soups: [
-    defineDish('Tom Yum', 1250, 'tom-yum-soup', {
+    defineItem('Tom Yum', 1250, 'tom-yum-soup', {
       description: 'Hot and sour broth with lemongrass, galangal and mushrooms.',
       optionGroups: [PROTEIN, THAI_SPICE_LEVEL],
     }),
-    defineDish('Wonton Soup', 950, 'wonton-soup', {
+    defineItem('Wonton Soup', 950, 'wonton-soup', {
       description: 'Pork and shrimp wontons in clear broth with fried garlic.',
     }),
   ],
   Desserts: [
-    defineDish('Mango Sticky Rice', 850, 'mango-sticky-rice', {
+    defineItem('Mango Sticky Rice', 850, 'mango-sticky-rice', {
       description: 'Ripe mango, warm sticky rice and salted coconut cream.',
     }),
   ],
   Drinks: [
-    defineDish('Thai Iced Tea', 500, 'thai-iced-tea', {
+    defineItem('Thai Iced Tea', 500, 'thai-iced-tea', {
       description: 'Strong black tea with condensed milk, over ice.',
     }),
-    defineDish('Mint Limeade', 450, 'mint-lemonade', {
+    defineItem('Mint Limeade', 450, 'mint-lemonade', {
       description: 'Fresh lime, palm sugar and a handful of mint.',
     }),
   ],
@@ -90,43 +90,43 @@ export const THAI_MENU = {
 
 export const THAI_GRILL_MENU = {
   'From the grill': [
-    defineDish('Moo Ping', 1300, 'satay-skewers', {
+    defineItem('Moo Ping', 1300, 'satay-skewers', {
       description: 'Pork skewers glazed with coconut cream and grilled over charcoal.',
       optionGroups: [RICE],
     }),
-    defineDish('Fish Sauce Wings', 1450, 'chicken-wings', {
+    defineItem('Fish Sauce Wings', 1450, 'chicken-wings', {
       description: 'Six wings in caramelized fish sauce and garlic.',
       optionGroups: [THAI_SPICE_LEVEL],
     }),
   ],
   'From the wok': [
-    defineDish('Beef Kra Pao', 1600, 'pad-kra-pao', {
+    defineItem('Beef Kra Pao', 1600, 'pad-kra-pao', {
       description: 'Hand-chopped beef, bird’s eye chiles and a crisp-edged egg.',
       optionGroups: [THAI_SPICE_LEVEL, RICE],
     }),
-    defineDish('Prawn Pad Thai', 1850, 'pad-thai', {
+    defineItem('Prawn Pad Thai', 1850, 'pad-thai', {
       description: 'Thin rice noodles with prawns, garlic chives and pickled radish.',
       optionGroups: [THAI_SPICE_LEVEL],
     }),
-    defineDish('Short Rib Massaman', 2100, 'massaman-curry', {
+    defineItem('Short Rib Massaman', 2100, 'massaman-curry', {
       description: 'Braised for four hours with cardamom, tamarind and sweet potato.',
       optionGroups: [RICE],
     }),
   ],
   Salads: [
-    defineDish('Som Tum', 1150, 'green-papaya-salad', {
+    defineItem('Som Tum', 1150, 'green-papaya-salad', {
       description: 'Green papaya with dried shrimp, lime and palm sugar.',
       optionGroups: [THAI_SPICE_LEVEL],
     }),
-    defineDish('Herb Rolls', 800, 'summer-rolls', {
+    defineItem('Herb Rolls', 800, 'summer-rolls', {
       description: 'Rice paper, tofu and Thai basil, with tamarind dip.',
     }),
   ],
   'Sweets and drinks': [
-    defineDish('Mango and Coconut Rice', 900, 'mango-sticky-rice', {
+    defineItem('Mango and Coconut Rice', 900, 'mango-sticky-rice', {
       description: 'Pandan sticky rice with toasted mung beans.',
     }),
-    defineDish('Cha Yen', 475, 'thai-iced-tea', {
+    defineItem('Cha Yen', 475, 'thai-iced-tea', {
       description: 'Spiced iced tea with evaporated milk.',
     }),
   ],

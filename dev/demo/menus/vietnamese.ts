@@ -1,4 +1,4 @@
-import { defineDish } from '../demo-menu';
+import { defineItem } from '../demo-menu';
 
 const BOWL_SIZE = {
   name: 'Size',
@@ -21,40 +21,40 @@ const BANH_MI_EXTRAS = {
 
 export const VIETNAMESE_MENU = {
   'Noodles and rice': [
-    defineDish('Phở Bò', 1500, 'beef-pho', {
+    defineItem('Phở Bò', 1500, 'beef-pho', {
       description: 'Beef bone broth with star anise, rice noodles and fresh herbs.',
       optionGroups: [BOWL_SIZE, BEEF_CUTS],
     }),
-    defineDish('Lemongrass Beef Bún', 1550, 'beef-noodle-bowl', {
+    defineItem('Lemongrass Beef Bún', 1550, 'beef-noodle-bowl', {
       description: 'Cool vermicelli, seared beef, herbs and nước chấm.',
     }),
-    defineDish('Cơm Tấm', 1600, 'broken-rice-pork-chop', {
+    defineItem('Cơm Tấm', 1600, 'broken-rice-pork-chop', {
       description: 'A grilled pork chop and fried egg over broken rice.',
     }),
   ],
   'Bánh mì': [
-    defineDish('Grilled Pork Bánh Mì', 1050, 'banh-mi', {
+    defineItem('Grilled Pork Bánh Mì', 1050, 'banh-mi', {
       description: 'Pickled carrot, daikon and cilantro on a crackly baguette.',
       optionGroups: [BANH_MI_EXTRAS],
     }),
-    defineDish('Bánh Mì Đặc Biệt', 1100, 'cold-cut-banh-mi', {
+    defineItem('Bánh Mì Đặc Biệt', 1100, 'cold-cut-banh-mi', {
       description: 'House ham, pork roll and pâté with cucumber and chile.',
       optionGroups: [BANH_MI_EXTRAS],
     }),
   ],
   Starters: [
-    defineDish('Summer Rolls', 750, 'summer-rolls', {
+    defineItem('Summer Rolls', 750, 'summer-rolls', {
       description: 'Shrimp, mint and vermicelli in rice paper, with peanut sauce.',
     }),
-    defineDish('Chả Giò', 700, 'vegetable-spring-rolls', {
+    defineItem('Chả Giò', 700, 'vegetable-spring-rolls', {
       description: 'Fried rolls of taro, carrot and wood ear mushroom.',
     }),
   ],
   Drinks: [
-    defineDish('Cà Phê Sữa Đá', 525, 'cold-brew-coffee', {
+    defineItem('Cà Phê Sữa Đá', 525, 'cold-brew-coffee', {
       description: 'Slow-dripped coffee with condensed milk, over ice.',
     }),
-    defineDish('Soda Chanh', 450, 'mint-lemonade', {
+    defineItem('Soda Chanh', 450, 'mint-lemonade', {
       description: 'Sparkling limeade with mint.',
     }),
   ],

@@ -4,11 +4,11 @@ import { getCityKey } from './place-keys';
 import { getZipTable } from './zip-table';
 import type { ZipEntry } from './zip-table';
 
-const STREET_TYPE =
+const STREET_TYPE_PATTERN =
   /^(st|street|ave?|avenue|blvd|boulevard|rd|road|dr|drive|ln|lane|way|ct|court|pl|place|plaza|sq|square|ter|terrace|pkwy|parkway|hwy|highway|cir|circle|loop|trl|trail|pike|turnpike|alley|wharf|broadway)$/;
-const DISTRICT = /^([ns][ew]?|[ew]|(north|south)(east|west)?|east|west|(down|mid|up)town)$/;
+const DISTRICT_PATTERN = /^([ns][ew]?|[ew]|(north|south)(east|west)?|east|west|(down|mid|up)town)$/;
 
-const isNumber = (word: string) => /^\d/.test(word);
+const startsWithDigit = (word: string) => /^\d/.test(word);
 
 function getCityEntries(cityWords: string[]): ZipEntry[] {
   const { entriesByCityKey } = getZipTable();
@@ -40,11 +40,12 @@ function findTrailingState(words: string[]): { state: string; wordCount: number 
  * "350 Court Street": Washington and Street are also cities.
  */
 function canPrecedeCity(prefix: string[], cityWords: string[], hasState: boolean): boolean {
-  if (prefix.every((word) => DISTRICT.test(word))) return true;
-  if (cityWords.every((word) => STREET_TYPE.test(word) || DISTRICT.test(word))) return false;
+  if (prefix.every((word) => DISTRICT_PATTERN.test(word))) return true;
+  if (cityWords.every((word) => STREET_TYPE_PATTERN.test(word) || DISTRICT_PATTERN.test(word)))
+    return false;
   return hasState
-    ? prefix.some((word) => !isNumber(word) && !DISTRICT.test(word))
-    : prefix.some((word) => STREET_TYPE.test(word));
+    ? prefix.some((word) => !startsWithDigit(word) && !DISTRICT_PATTERN.test(word))
+    : prefix.some((word) => STREET_TYPE_PATTERN.test(word));
 }
 
 /** Returns the entries of the cities that the longest suffix of the last segment names. */
@@ -80,6 +81,6 @@ export function findCityEntries(segments: string[][]): ZipEntry[] {
   if (entries.length > 0) return entries;
 
   // The state's name can be the city, as in "350 Fifth Ave, New York", or end it: "West New York".
-  const followsStreet = precedingSegments.at(-1)?.some(isNumber);
+  const followsStreet = precedingSegments.at(-1)?.some(startsWithDigit);
   return followsStreet ? findTrailingCity(segments) : getCityEntries(segments.flat());
 }

@@ -1,18 +1,19 @@
 import { splitWords } from './place-keys';
 
 /** An apartment, suite or box, whose number must not be read as a ZIP. */
-const UNIT =
+const UNIT_PATTERN =
   /(\b(apt|apartment|suite|ste|unit|box|pmb|room|floor|bldg)\b[.\s#]*|#\s*)(\w*\d\w*|\w\b)/gi;
-const ZIP_EXTENSION = /\b(\d{5})\s?[-‐–—]?\s?\d{4}\b/g;
-const ZIP_AFTER_LETTERS = /([a-z]{2})(\d{5})/gi;
+const ZIP_EXTENSION_PATTERN = /\b(\d{5})\s?[-‐–—]?\s?\d{4}\b/g;
+const ZIP_AFTER_LETTERS_PATTERN = /([a-z]{2})(\d{5})/gi;
 const SEGMENT_SEPARATOR = /[,;|\n\t·•]/;
-const COUNTRY = /(^| )(u ?s( ?a)?|united states( of america)?|estados unidos|ee ?uu)( \d{5})?$/;
+const COUNTRY_PATTERN =
+  /(^| )(u ?s( ?a)?|united states( of america)?|estados unidos|ee ?uu)( \d{5})?$/;
 const COUNTY_TYPES = ['county', 'parish'];
 
 export const isZipFormat = (word: string) => /^\d{5}$/.test(word);
 
 function removeCountry(words: string[]): string[] {
-  return splitWords(words.join(' ').replace(COUNTRY, '$5'));
+  return splitWords(words.join(' ').replace(COUNTRY_PATTERN, '$5'));
 }
 
 /**
@@ -22,9 +23,9 @@ function removeCountry(words: string[]): string[] {
 export function splitSegments(query: string): string[][] {
   return query
     .normalize('NFKC')
-    .replace(UNIT, ',')
-    .replace(ZIP_AFTER_LETTERS, '$1 $2')
-    .replace(ZIP_EXTENSION, '$1')
+    .replace(UNIT_PATTERN, ',')
+    .replace(ZIP_AFTER_LETTERS_PATTERN, '$1 $2')
+    .replace(ZIP_EXTENSION_PATTERN, '$1')
     .split(SEGMENT_SEPARATOR)
     .map((segment) => removeCountry(splitWords(segment)))
     .filter((words, index) => index === 0 || !COUNTY_TYPES.includes(words.at(-1) ?? ''))

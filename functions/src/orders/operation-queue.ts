@@ -37,6 +37,7 @@ export type PendingOperation = z.infer<typeof pendingOperationSchema>;
 /** An operation of one of these kinds waits for the earlier operations of the same kind. */
 const SEQUENTIAL_KINDS: PendingOperation['kind'][] = ['restaurant_event', 'push'];
 
+/** Returns one operation of each kind whose schema accepts `status`. */
 export function createOperations(status: OrderStatus, now: Date): PendingOperation[] {
   return pendingOperationSchema.options.flatMap((schema) => {
     const operation = { kind: schema.shape.kind.value, status, attemptCount: 0, dueAt: now };

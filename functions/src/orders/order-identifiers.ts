@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { v5 as createNameBasedUuid } from 'uuid';
+import { v5 as deriveUuid } from 'uuid';
 
 /** Changing this value would give a retried request a second order and a second charge. */
 const ORDER_ID_NAMESPACE = '6f1d3c52-8b0e-4c57-9a41-7d2e5b9c0f68';
@@ -10,7 +10,7 @@ const ORDER_NUMBER_ALPHABET = '23456789CFHJKMNPRTVWXY';
 const ORDER_NUMBER_LENGTH = 6;
 
 export function deriveOrderId(userId: string, clientRequestId: string): string {
-  return createNameBasedUuid(`${userId}/${clientRequestId}`, ORDER_ID_NAMESPACE);
+  return deriveUuid(`${userId}/${clientRequestId}`, ORDER_ID_NAMESPACE);
 }
 
 /** Returns one of 113 million values. It is a label for people, and never a key. */

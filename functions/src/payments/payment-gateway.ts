@@ -6,7 +6,6 @@ import type { CardDetails } from '@/domain/schemas/payment-method';
 
 export interface ChargeRequest {
   idempotencyKey: string;
-  /** In US cents. */
   amountCents: number;
   userId: string;
   method: Order['paymentMethod'];

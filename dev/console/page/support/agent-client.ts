@@ -24,7 +24,7 @@ import { parseSnapshot } from '@/domain/snapshot';
 /** The inbox holds the chats of this many most recent messages. */
 const INBOX_MESSAGE_COUNT = 100;
 
-export interface InboxEntry extends Order {
+interface InboxEntry extends Order {
   lastMessage: ChatMessage;
 }
 
