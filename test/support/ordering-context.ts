@@ -1,4 +1,3 @@
-import { addMinutes } from 'date-fns/addMinutes';
 import express from 'express';
 
 import type { MenuItem } from '@/domain/schemas/menu';
@@ -6,20 +5,17 @@ import type { Restaurant } from '@/domain/schemas/restaurant';
 import { parseSnapshot } from '@/domain/snapshot';
 import { addCard } from '@/functions/src/cards/card-handlers';
 import type { Dependencies } from '@/functions/src/dependencies';
-import { getOrderReference, storedOrderSchema } from '@/functions/src/orders/stored-order';
-import { createPaymentGateway } from '@/functions/src/payments/payment-gateway';
+import { storedOrderSchema } from '@/functions/src/orders/stored-order';
 import { receiveAvailability } from '@/functions/src/restaurants/receive-availability';
 import { receiveOrderStatus } from '@/functions/src/restaurants/receive-order-status';
-import { startFakeGateway } from '@/test/fakes/fake-gateway';
 import { startFakeRestaurant } from '@/test/fakes/fake-restaurant';
 import { createRestaurantClient } from '@/test/fakes/restaurant-client';
 import { startServer } from '@/test/fakes/start-server';
-import { APPROVED_CARD_NUMBER } from '@/test/fakes/test-cards';
 
 import { buildCallerRequest } from './accounts';
 import { buildMenuCategory, buildRestaurant } from './catalog-builders';
 import { writeRestaurant } from './catalog-writer';
-import { createFunctionContext } from './function-context';
+import { createFunctionContext, type CardOverrides } from './function-context';
 
 /** Serves the two HTTPS handlers in this process. */
 function startMessageServer(dependencies: Dependencies) {
@@ -34,14 +30,11 @@ function startMessageServer(dependencies: Dependencies) {
 }
 
 /**
- * Returns a function context with its own gateway and restaurant server. No trigger runs in its
- * project, so the caller decides when pending operations run.
+ * Returns a function context with its own restaurant server. No trigger runs in its project, so the
+ * caller decides when pending operations run.
  */
-export async function createOrderingContext(gatewayTimeoutMs = 20_000) {
-  const gateway = await startFakeGateway();
-  const context = createFunctionContext(
-    createPaymentGateway({ ...gateway, timeoutMs: gatewayTimeoutMs }),
-  );
+export async function createOrderingContext(gatewayTimeoutMs?: number) {
+  const context = await createFunctionContext(gatewayTimeoutMs);
   const { dependencies } = context;
   const { firestore, getNow } = dependencies;
   const restaurantServer = await startFakeRestaurant({ getNow });
@@ -49,7 +42,6 @@ export async function createOrderingContext(gatewayTimeoutMs = 20_000) {
 
   return {
     ...context,
-    gateway,
     restaurantServer,
     restaurantClient: createRestaurantClient({ functionsUrl: messageServer.url, getNow }),
 
@@ -64,14 +56,10 @@ export async function createOrderingContext(gatewayTimeoutMs = 20_000) {
     },
 
     /** Saves a card through `addCard`, and returns the `payment` field that selects it. */
-    async saveCard(userId: string, { cardNumber = APPROVED_CARD_NUMBER, expYear = 2099 } = {}) {
-      const gatewayToken = gateway.createToken({ cardNumber, expMonth: 8, expYear });
+    async saveCard(userId: string, overrides?: CardOverrides) {
+      const gatewayToken = context.createCardToken(overrides);
       const card = await addCard(dependencies, buildCallerRequest(userId, { gatewayToken }));
       return { method: 'card', ...card } as const;
-    },
-
-    async readOrder(orderId: string) {
-      return parseSnapshot(storedOrderSchema, await getOrderReference(firestore, orderId).get());
     },
 
     async listOrders() {
@@ -84,11 +72,9 @@ export async function createOrderingContext(gatewayTimeoutMs = 20_000) {
       return docs.map((snapshot) => snapshot.data());
     },
 
-    advanceMinutes: (minutes: number) => context.setNow(addMinutes(getNow(), minutes)),
-
     async close() {
-      await Promise.all([gateway.close(), restaurantServer.close(), messageServer.close()]);
-      await context.disconnect();
+      await Promise.all([restaurantServer.close(), messageServer.close()]);
+      await context.close();
     },
   };
 }

@@ -1,11 +1,6 @@
-import { addSeconds } from 'date-fns/addSeconds';
-
 import { addCard } from '@/functions/src/cards/card-handlers';
-import { createPaymentGateway } from '@/functions/src/payments/payment-gateway';
 import { requestSignInCode } from '@/functions/src/sign-in/request-sign-in-code';
 import { verifySignInCode } from '@/functions/src/sign-in/verify-sign-in-code';
-import { startFakeGateway } from '@/test/fakes/fake-gateway';
-import { APPROVED_CARD_NUMBER } from '@/test/fakes/test-cards';
 import { buildCallerRequest } from '@/test/support/accounts';
 import { createFunctionContext } from '@/test/support/function-context';
 
@@ -17,11 +12,10 @@ export interface Guess {
   code: string;
 }
 
-/** Returns a function context with its own gateway, and shortcuts to the account handlers. */
+/** Returns a function context with shortcuts to the account handlers. */
 export async function createAccountContext() {
-  const gateway = await startFakeGateway();
-  const context = createFunctionContext(createPaymentGateway({ ...gateway, timeoutMs: 20_000 }));
-  const { dependencies, sentEmails } = context;
+  const context = await createFunctionContext();
+  const { dependencies, sentEmails, createCardToken } = context;
 
   function requestCode(email = EMAIL, forwardedFor = '203.0.113.7') {
     const rawRequest = { headers: { 'x-forwarded-for': forwardedFor } };
@@ -52,27 +46,12 @@ export async function createAccountContext() {
     return JSON.parse(Buffer.from(payload, 'base64url').toString()).uid;
   }
 
-  function createCardToken(expYear = 2099) {
-    return gateway.createToken({ cardNumber: APPROVED_CARD_NUMBER, expMonth: 8, expYear });
-  }
-
   async function saveCard(uid: string, gatewayToken = createCardToken()): Promise<string> {
     const result = await addCard(dependencies, buildCallerRequest(uid, { gatewayToken }));
     return result.paymentMethodId;
   }
 
-  return {
-    ...context,
-    gateway,
-    requestCode,
-    receiveCode,
-    verifyCode,
-    signIn,
-    createCardToken,
-    saveCard,
-    advanceClock: (seconds: number) => context.setNow(addSeconds(dependencies.getNow(), seconds)),
-    close: () => Promise.all([gateway.close(), context.disconnect()]),
-  };
+  return { ...context, requestCode, receiveCode, verifyCode, signIn, saveCard };
 }
 
 export type AccountContext = Awaited<ReturnType<typeof createAccountContext>>;

@@ -30,11 +30,11 @@ function callWithCard(handler: typeof removeCard, paymentMethodId: string, calle
   return handler(context.dependencies, buildCallerRequest(callerUid, { paymentMethodId }));
 }
 
-const saveExpiredCard = () => context.saveCard(uid, context.createCardToken(2020));
+const saveExpiredCard = () => context.saveCard(uid, context.createCardToken({ expYear: 2020 }));
 
 describe('addCard', () => {
   test('stores only the token, brand, last digits and expiry', async () => {
-    const gatewayToken = context.createCardToken(2099);
+    const gatewayToken = context.createCardToken({ expYear: 2099 });
 
     await context.saveCard(uid, gatewayToken);
 
@@ -158,13 +158,13 @@ describe('setDefaultCard', () => {
   });
 });
 
-test.each([
-  ['a guest', undefined, 'unauthenticated'],
-  ['an unverified account', { email_verified: false }, 'permission-denied'],
-])('every card handler rejects %s', async (_description, token, code) => {
-  const request = { data: {}, auth: token && { uid, token } };
+describe.each(Object.entries({ addCard, removeCard, setDefaultCard }))('%s', (_name, handler) => {
+  test.each([
+    ['a guest', undefined, 'unauthenticated'],
+    ['an unverified account', { email_verified: false }, 'permission-denied'],
+  ])('rejects %s', async (_description, token, code) => {
+    const request = { data: {}, auth: token && { uid, token } };
 
-  for (const handler of [addCard, removeCard, setDefaultCard]) {
     await expect(handler(context.dependencies, request)).rejects.toMatchObject({ code });
-  }
+  });
 });

@@ -39,12 +39,18 @@ const callPlaceOrder = () =>
   placeOrder(context.dependencies, buildCallerRequest(uid, orderRequest));
 
 test('either deletes the account or places the order when both start together', async () => {
-  const [deletion] = await Promise.all([
-    callDeleteAccount(),
-    Promise.allSettled([callPlaceOrder()]),
-  ]);
+  const orderOutcome = callPlaceOrder().then(
+    ({ outcome }) => outcome,
+    ({ code }) => code,
+  );
 
-  expect(context.gateway.listCharges()).toHaveLength(deletion.outcome === 'deleted' ? 0 : 1);
+  const [deletion, outcome] = await Promise.all([callDeleteAccount(), orderOutcome]);
+
+  const chargeStatuses = context.gateway.listCharges().map(({ status }) => status);
+  expect([
+    ['rejected', 'placed', ['approved']],
+    ['deleted', 'permission-denied', []],
+  ]).toContainEqual([deletion.outcome, outcome, chargeStatuses]);
 });
 
 test('refuses a deletion that arrives during a charge', async () => {
@@ -108,4 +114,7 @@ test.each(
   await expect(handler(context.dependencies, buildCallerRequest(uid, data))).rejects.toMatchObject({
     code: 'permission-denied',
   });
+  expect(
+    await context.dependencies.firestore.collection('paymentAttempts').listDocuments(),
+  ).toEqual([]);
 });

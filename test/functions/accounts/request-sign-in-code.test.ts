@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { MAX_CALLER_REQUEST_COUNT } from '@/functions/src/sign-in/caller-rate-limit';
 import { createAccount } from '@/test/support/accounts';
 
@@ -19,7 +20,7 @@ async function receiveCodes(codeCount: number): Promise<string[]> {
   const codes: string[] = [];
   while (codes.length < codeCount) {
     codes.push((await context.receiveCode()).code);
-    context.advanceClock(30);
+    context.advanceClock({ seconds: 30 });
   }
   return codes;
 }
@@ -55,12 +56,23 @@ test('stores neither the code nor the e-mail address', async () => {
   expect(storedJson).not.toMatch(new RegExp(`\\b${code}\\b|${EMAIL}`));
 });
 
-test('stores a hash that matches the code only under the same secret', async () => {
+test('stores the code as an HMAC under signInCodeSecret', async () => {
+  const { firestore, signInCodeSecret } = context.dependencies;
+  const { challengeId, code } = await context.receiveCode();
+
+  const [record] = (await firestore.collection('signInCodes').get()).docs;
+
+  expect(record?.get('challenge.codeHash')).toBe(
+    createHmac('sha256', signInCodeSecret).update(`${challengeId}:${code}`).digest('hex'),
+  );
+});
+
+test('expires a code when signInCodeSecret changes', async () => {
   const guess = await context.receiveCode();
 
   context.dependencies.signInCodeSecret = 'another-secret';
 
-  expect((await context.verifyCode(guess)).outcome).not.toBe('verified');
+  expect(await context.verifyCode(guess)).toEqual({ outcome: 'expired' });
 });
 
 test('sends one e-mail with a working code for a double tap', async () => {
@@ -94,7 +106,7 @@ test('refuses the seventh code for one e-mail within an hour, from any caller', 
 test('sends again once the oldest code is an hour old', async () => {
   await receiveCodes(6);
 
-  context.advanceClock(57 * 60);
+  context.advanceClock({ minutes: 57 });
 
   expect(await context.requestCode()).toMatchObject({ outcome: 'sent' });
 });
@@ -113,7 +125,7 @@ describe('after a caller reaches its limit', () => {
   });
 
   test('serves it in the next window', async () => {
-    context.advanceClock(15 * 60);
+    context.advanceClock({ minutes: 15 });
 
     expect(await context.requestCode(EMAIL, '203.0.113.7')).toMatchObject({ outcome: 'sent' });
   });

@@ -44,14 +44,14 @@ describe('a code', () => {
   ])('is %s after %i seconds', async (outcome, ageSeconds) => {
     const guess = await context.receiveCode();
 
-    context.advanceClock(ageSeconds);
+    context.advanceClock({ seconds: ageSeconds });
 
     expect(await context.verifyCode(guess)).toMatchObject({ outcome });
   });
 
   test('expires when a new one is sent', async () => {
     const firstGuess = await context.receiveCode();
-    context.advanceClock(30);
+    context.advanceClock({ seconds: 30 });
     await context.receiveCode();
 
     expect(await context.verifyCode(firstGuess)).toEqual({ outcome: 'expired' });
@@ -81,7 +81,7 @@ describe('wrong guesses', () => {
     const guess = await context.receiveCode();
     await submitWrongGuesses(guess, 5);
 
-    context.advanceClock(60);
+    context.advanceClock({ seconds: 60 });
 
     const expectedResult = { outcome: 'locked', retryAfterSeconds: 840 };
     expect(await context.verifyCode(guess)).toEqual(expectedResult);
@@ -101,7 +101,7 @@ describe('wrong guesses', () => {
 
   test('are still counted after a new code is requested', async () => {
     await submitWrongGuesses(await context.receiveCode(), 4);
-    context.advanceClock(30);
+    context.advanceClock({ seconds: 30 });
 
     const results = await submitWrongGuesses(await context.receiveCode(), 1);
 
@@ -118,7 +118,7 @@ describe('wrong guesses', () => {
 
   test('are counted from zero after the lock expires', async () => {
     await submitWrongGuesses(await context.receiveCode(), 5);
-    context.advanceClock(900);
+    context.advanceClock({ seconds: 900 });
 
     const results = await submitWrongGuesses(await context.receiveCode(), 1);
 

@@ -70,9 +70,9 @@ describe('a restaurant server that is down', () => {
   test('does not starve a later order when its failures fill a batch', async () => {
     const runSmallBatch = () => reconcileOrders(fixture.dependencies, { batchSize: 2 });
     await Promise.all([fixture.createPlacedOrder(), fixture.createPlacedOrder()]);
-    fixture.advanceMinutes(1);
+    fixture.advanceClock({ minutes: 1 });
     const laterOrderId = await fixture.createPlacedOrder();
-    fixture.advanceMinutes(1);
+    fixture.advanceClock({ minutes: 1 });
 
     await runSmallBatch();
     expect(fixture.sentPushes).toHaveLength(2);
@@ -112,7 +112,7 @@ describe('the acceptance deadline', () => {
 
   test('refunds an order only if a concurrent acceptance gets 409', async () => {
     const orderId = await fixture.createPlacedOrder();
-    fixture.advanceMinutes(15);
+    fixture.advanceClock({ minutes: 15 });
 
     const [response] = await Promise.all([
       fixture.sendStatus(orderId, 'accepted'),

@@ -17,7 +17,6 @@ const PICKUP_PUSH_TITLES = [
   'Your order is ready',
   'Enjoy your meal',
 ];
-const MINUTES_IN_THREE_DAYS = 72 * 60;
 
 let fixture: OrderFixture;
 beforeEach(async () => {
@@ -126,12 +125,12 @@ describe('a restaurant’s cancellation', () => {
     const orderId = await createCancelledOrder();
     fixture.gateway.setFault('reverseCharge', 'error');
     await fixture.runTrigger(orderId);
-    fixture.advanceMinutes(MINUTES_IN_THREE_DAYS);
+    fixture.advanceClock({ hours: 72 });
     await fixture.reconcileOrders();
     expect(await fixture.readOrder(orderId)).toMatchObject({ refundStatus: 'pending' });
 
     fixture.gateway.clearFaults();
-    fixture.advanceMinutes(1);
+    fixture.advanceClock({ minutes: 1 });
     await fixture.reconcileOrders();
 
     expect(await fixture.readOrder(orderId)).toMatchObject({ refundStatus: 'refunded' });
@@ -170,7 +169,7 @@ describe('a failed operation', () => {
 
     for (let runCount = 0; runCount < 14; runCount += 1) {
       await fixture.reconcileOrders();
-      fixture.advanceMinutes(1);
+      fixture.advanceClock({ minutes: 1 });
     }
 
     expect(attemptMinutes).toEqual([0, 1, 2, 5, 12]);
@@ -179,7 +178,7 @@ describe('a failed operation', () => {
   test('is discarded after 3 days if it is a message', async () => {
     const orderId = await fixture.createPlacedOrder();
     await fixture.sendStatus(orderId, 'accepted');
-    fixture.advanceMinutes(MINUTES_IN_THREE_DAYS);
+    fixture.advanceClock({ hours: 72 });
 
     await fixture.runTrigger(orderId, replaceEmailSender(rejectEmail));
 
@@ -196,7 +195,7 @@ test('the operations of a crashed trigger are retried when their lease expires',
   await fixture.reconcileOrders();
   expect(fixture.sentEmails).toHaveLength(0);
 
-  fixture.advanceMinutes(2);
+  fixture.advanceClock({ minutes: 2 });
   await fixture.reconcileOrders();
   expect(fixture.sentEmails).toHaveLength(1);
   expect(fixture.restaurantServer.listEvents()).toHaveLength(1);

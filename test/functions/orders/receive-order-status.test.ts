@@ -58,7 +58,7 @@ describe('a valid message', () => {
   test('that repeats the status updates only the estimate', async () => {
     await fixture.sendStatus(orderId, 'accepted');
     const { statusTimes, pendingOperations } = await fixture.readOrder(orderId);
-    fixture.advanceMinutes(5);
+    fixture.advanceClock({ minutes: 5 });
 
     const estReadyAt = getIsoTime('12:45');
     const response = await fixture.sendStatus(orderId, 'accepted', { estReadyAt });

@@ -114,7 +114,7 @@ describe('markArrived', () => {
     const readyAt = fixture.dependencies.getNow();
 
     const response = await fixture.sendStatus(orderId, 'ready');
-    fixture.advanceMinutes(1);
+    fixture.advanceClock({ minutes: 1 });
     await fixture.sendStatus(orderId, 'ready');
     await fixture.runTrigger(orderId);
 
