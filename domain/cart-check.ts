@@ -9,7 +9,7 @@ import type { CartLine, NamedCartLine } from './schemas/cart';
 import type { MenuCategory, MenuItem, OptionGroup } from './schemas/menu';
 
 /** `line` has the current names and price. */
-export type OrderableLine =
+type OrderableLine =
   | { status: 'unchanged'; line: NamedCartLine; item: MenuItem }
   | { status: 'price_changed'; line: NamedCartLine; item: MenuItem; previousUnitCents: number };
 
