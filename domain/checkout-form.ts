@@ -17,8 +17,8 @@ type PaymentChoice = { method: 'card'; card: PaymentMethod } | { method: 'google
 type VehicleInput = Record<keyof Vehicle, string>;
 
 export interface CheckoutValues extends VehicleInput {
-  /** Applies while the cart has no slot. */
-  isAsap: boolean;
+  /** False while the diner has to choose. Otherwise the time is the cart's slot, or ASAP. */
+  hasTime: boolean;
   /** Null until the diner chooses an address. */
   addressId: string | null;
   /** A card's id or `GOOGLE_PAY_ID`. Null until the diner chooses. */

@@ -1,5 +1,6 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useFormik } from 'formik';
+import { useEffect } from 'react';
 
 import { useCartActions } from '@/contexts/cart-context';
 import {
@@ -24,12 +25,13 @@ import { useIsGooglePayAvailable, usePaymentMethods } from './use-payment-method
 
 /** Reads storage each time Checkout opens. Returns undefined until then, and for a guest. */
 export function useCheckoutPreferences(uid: string | null): CheckoutPreferences | undefined {
-  return useQuery({
+  const { data, isFetchedAfterMount } = useQuery({
     queryKey: getDinerQueryKey(uid, 'checkoutPreferences'),
     queryFn: uid ? () => readCheckoutPreferences(uid) : skipToken,
-    gcTime: 0,
+    refetchOnMount: 'always',
     networkMode: 'always',
-  }).data;
+  });
+  return isFetchedAfterMount ? data : undefined;
 }
 
 export interface CheckoutOptions {
@@ -53,27 +55,34 @@ export function useCheckoutForm(
   const form = useFormik<CheckoutValues>({
     initialValues: {
       ...preferences,
-      isAsap: isAsapAvailable(restaurant, now),
+      hasTime: scheduledFor !== undefined || isAsapAvailable(restaurant, now),
       paymentId: null,
     },
     validate: (values) => (mode === 'curbside' ? validateVehicle(values) : {}),
-    onSubmit: (values) => saveCheckoutPreferences(uid, values).catch(logBackgroundError),
+    // `submitOrder` sends the order, because it also needs the pressed button's quote and payment.
+    onSubmit: () => undefined,
   });
 
-  const { isAsap, addressId, paymentId } = form.values;
+  // Saved on every change, so that the vehicle and the address survive leaving Checkout.
+  useEffect(() => {
+    saveCheckoutPreferences(uid, form.values).catch(logBackgroundError);
+  }, [form.values, uid]);
+
+  const { hasTime, addressId, paymentId } = form.values;
   const cards = cardsQuery.data;
   const choices: CheckoutChoices = {
     mode,
-    time: scheduledFor ?? (isAsap ? 'asap' : null),
+    time: hasTime ? (scheduledFor ?? 'asap') : null,
     vehicle: parseVehicle(form.values),
     address: selectAddress(addressesQuery.data ?? [], addressId, restaurant),
     payment: cards && selectPayment({ cards, isGooglePayAvailable }, paymentId, now),
   };
   const blocker = findChoiceBlocker(choices, { restaurant, now, addressesQuery, cardsQuery });
 
+  /** A null `time` keeps the cart's slot, so that the next Checkout does not start as ASAP. */
   function setTime(time: OrderTime | null) {
-    setScheduledFor(time instanceof Date ? time : undefined);
-    void form.setFieldValue('isAsap', time === 'asap');
+    if (time) setScheduledFor(time === 'asap' ? undefined : time);
+    void form.setFieldValue('hasTime', time !== null);
   }
 
   return { form, choices, setTime, blocker, now, addressesQuery, cardsQuery, isGooglePayAvailable };

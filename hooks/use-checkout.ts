@@ -25,7 +25,7 @@ export function useCheckout(options: CheckoutOptions) {
   const cart = useCheckedCart(storedCart);
   const { restaurant } = cart;
   const formState = useCheckoutForm(options, restaurant);
-  const { form, choices, setTime, addressesQuery, cardsQuery } = formState;
+  const { choices, setTime, addressesQuery, cardsQuery } = formState;
   const { placeOrder, isSending, isOutcomeUnknown } = usePlaceOrder(uid);
   const { acceptPrices } = useCartActions();
   const { showToast, hideToast } = useToast();
@@ -59,7 +59,6 @@ export function useCheckout(options: CheckoutOptions) {
   async function submitOrder(quote: PriceQuote, payment: OrderPayment) {
     Keyboard.dismiss();
     hideToast();
-    form.handleSubmit();
     acceptPrices(restaurant, quote.lines);
     const result = await placeOrder(
       buildOrderInput({ restaurantId: restaurant.id, tip: cart.tip, quote, choices, payment }),

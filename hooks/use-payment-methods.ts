@@ -5,7 +5,7 @@ import { useDependencies } from '@/contexts/dependencies-context';
 import { useSession } from '@/contexts/session-context';
 import type { RawCard } from '@/domain/card';
 import { callFunction } from '@/services/call-function';
-import { listPaymentMethods } from '@/services/payment-methods';
+import { addCard, listPaymentMethods } from '@/services/payment-methods';
 import { getDinerQueryKey } from '@/services/query-client';
 
 const getCardsQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'paymentMethods');
@@ -48,7 +48,9 @@ export function useAddCard() {
     const gatewayToken = tokensByCard.get(cardKey) ?? (await cardTokenizer.createToken(card));
     if (!gatewayToken) return null;
     tokensByCard.set(cardKey, gatewayToken);
-    return (await callFunction(connection, 'addCard', { gatewayToken })).paymentMethodId;
+    const paymentMethodId = await addCard(connection, gatewayToken);
+    if (!paymentMethodId) tokensByCard.delete(cardKey);
+    return paymentMethodId;
   });
 }
 

@@ -4,6 +4,8 @@ import { paymentMethodSchema } from '@/domain/schemas/payment-method';
 import type { PaymentMethod } from '@/domain/schemas/payment-method';
 import { parseSnapshot } from '@/domain/snapshot';
 
+import { callFunction } from './call-function';
+import { getErrorCode } from './errors';
 import type { FirebaseConnection } from './firebase';
 
 /** Returns the diner's cards, with the default first. */
@@ -15,4 +17,17 @@ export async function listPaymentMethods(
   return snapshot.docs
     .map((document) => parseSnapshot(paymentMethodSchema, document))
     .sort((first, second) => Number(second.isDefault) - Number(first.isDefault));
+}
+
+/** Returns the `paymentMethodId`, or null when the gateway refuses to attach `gatewayToken`. */
+export async function addCard(
+  connection: FirebaseConnection,
+  gatewayToken: string,
+): Promise<string | null> {
+  try {
+    return (await callFunction(connection, 'addCard', { gatewayToken })).paymentMethodId;
+  } catch (error) {
+    if (getErrorCode(error) === 'functions/invalid-argument') return null;
+    throw error;
+  }
 }

@@ -8,15 +8,12 @@ type OrderNotice = Pick<PushMessage, 'title' | 'body'>;
 
 /** Returns the text that announces `status`, which may be earlier than `order.status`. */
 export function buildOrderNotice(order: Order, status: OrderStatus): OrderNotice {
-  const { name, timezone } = order.restaurant;
+  const { name } = order.restaurant;
   switch (status) {
     case 'placed':
       return { title: 'Order placed', body: `We’ll let you know when ${name} confirms it.` };
     case 'accepted':
-      return {
-        title: 'Order confirmed',
-        body: `${name} expects it to be ready around ${formatZonedTime(order.estReadyAt, timezone)}.`,
-      };
+      return { title: 'Order confirmed', body: describeEstimate(order) };
     case 'ready':
       return { title: 'Your order is ready', body: describePickup(order) };
     case 'arrived':
@@ -46,6 +43,12 @@ export function buildOrderPush(order: Order, status: OrderStatus): PushMessage {
     orderId: order.id,
     ...buildOrderNotice(order, status),
   };
+}
+
+function describeEstimate({ mode, restaurant, estReadyAt }: Order): string {
+  const event = mode === 'delivery' ? 'leave the kitchen' : 'be ready';
+  const time = formatZonedTime(estReadyAt, restaurant.timezone);
+  return `${restaurant.name} expects it to ${event} around ${time}.`;
 }
 
 function describePickup({ mode, number, restaurant, statusTimes }: Order): string {

@@ -76,6 +76,20 @@ describe('a new card', () => {
     expect(await listSavedCards(scenario)).toHaveLength(1);
   });
 
+  test('is tokenized again when the save is retried after its token was refused', async () => {
+    await openAddCardSheet();
+    await fillFields(MASTERCARD_FIELDS);
+    interceptCalls('addCard', async () => new Response('{}', { status: 400 }));
+    await pressButton('Save card');
+    await screen.findByText(/This card wasn’t accepted/);
+
+    restoreCalls('addCard');
+    await pressButton('Save card');
+
+    await screen.findByText('Mastercard ···· 4444');
+    expect(listRequests('tokens')).toHaveLength(2);
+  });
+
   test('has its number sent to the gateway, and to no function, document, log or storage', async () => {
     const logSpies = (['log', 'info', 'warn', 'debug'] as const).map((level) =>
       jest.spyOn(console, level),

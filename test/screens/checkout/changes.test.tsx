@@ -9,7 +9,7 @@ import { returnToForeground, setDeviceTime } from '../support/device';
 import { listRequests } from '../support/network';
 import { createScenario, DELIVERY_FIELDS } from './scenario';
 import type { Scenario } from './scenario';
-import { findOrderStatus, openCheckout, selectRadio } from './steps';
+import { findOrderStatus, openCheckout, reopenCheckout, selectRadio } from './steps';
 
 type CatalogChange = (scenario: Scenario) => Promise<void>;
 
@@ -156,8 +156,7 @@ describe('a restaurant that is open from 11:00 to 21:00', () => {
     await openCheckoutAt('14:20');
     await chooseFirstSlot();
 
-    await pressButton('Back');
-    await pressButton(/^Checkout/);
+    await reopenCheckout();
 
     expect(await screen.findByRole('radio', { name: /^2:45 PM/ })).toBeChecked();
   });
@@ -182,5 +181,16 @@ describe('a restaurant that is open from 11:00 to 21:00', () => {
 
     expect(await screen.findByText(/That time is no longer available/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Choose a time' })).toBeEnabled();
+  });
+
+  test('does not replace a rejected slot with ASAP when Checkout is reopened', async () => {
+    await openCheckoutAt('14:20');
+    await chooseFirstSlot();
+    await pressButton(/^Place order/);
+    await screen.findByRole('button', { name: 'Choose a time' });
+
+    await reopenCheckout();
+
+    expect(await screen.findByRole('radio', { name: /^ASAP/ })).not.toBeChecked();
   });
 });

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { fillFields, pressButton } from '../support/controls';
 import { closeApp } from '../support/render-app';
 import { createScenario, DELIVERY_FIELDS } from './scenario';
-import { findOrderStatus, openCheckout, selectRadio } from './steps';
+import { findOrderStatus, openCheckout, reopenCheckout, selectRadio } from './steps';
 
 const OUT_OF_RANGE_ADDRESS = { label: 'Cabin', line1: '7 Lake Rd', zip: '83638', lat: 44.9 };
 
@@ -50,6 +50,15 @@ describe('curbside', () => {
     expect(screen.getByRole('button', { name: /^Place order/ })).toBeDisabled();
   });
 
+  test('keeps a typed vehicle when Checkout is reopened', async () => {
+    await openCheckout(await createCurbsideScenario());
+    await fillFields({ Make: 'Subaru' });
+
+    await reopenCheckout();
+
+    expect(await screen.findByLabelText('Make')).toHaveDisplayValue('Subaru');
+  });
+
   test('remembers the vehicle for the next order', async () => {
     const scenario = await placeCurbsideOrder();
 
@@ -94,6 +103,20 @@ describe('delivery', () => {
     expect(await scenario.listOrders()).toMatchObject([
       { totalCents: 2579, deliveryAddress: { line1: '910 W Main St' } },
     ]);
+  });
+
+  test('keeps the chosen address when Checkout is reopened', async () => {
+    const addresses = [{}, { label: 'Work' }];
+    await openCheckout(
+      await createScenario({ restaurant: DELIVERY_FIELDS, mode: 'delivery', addresses }),
+    );
+    await pressButton('Change address');
+    await selectRadio(/^Work/);
+
+    await reopenCheckout();
+
+    expect(await screen.findByText('Work')).toBeOnTheScreen();
+    expect(screen.queryByText('Home')).not.toBeOnTheScreen();
   });
 
   test('says why it is unavailable for an address out of range', async () => {

@@ -19,6 +19,11 @@ export async function openCheckout({ account }: Scenario, dependencies?: Partial
   return { queryClient, connection };
 }
 
+export async function reopenCheckout() {
+  await pressButton('Back');
+  await pressButton(/^Checkout/);
+}
+
 export function findOrderStatus() {
   return screen.findByRole('heading', { name: 'Receipt' });
 }
