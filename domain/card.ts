@@ -37,6 +37,12 @@ export function isCardExpired({ expMonth, expYear }: CardExpiry, now: Date): boo
   return now.getTime() >= Date.UTC(expYear, expMonth, 1, LAST_TIMEZONE_OFFSET_HOURS);
 }
 
+/** Compares the details that the gateway reports, because it issues a new token for each entry. */
+export function isSameCard(first: CardDetails, second: CardDetails): boolean {
+  const fields = ['brand', 'last4', 'expMonth', 'expYear'] as const;
+  return fields.every((field) => first[field] === second[field]);
+}
+
 /** Detects the network from a complete or partial `cardNumber`. */
 export function getCardFormat(cardNumber: string): CardFormat {
   const { card } = cardValidator.number(cardNumber);

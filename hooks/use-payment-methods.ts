@@ -5,7 +5,8 @@ import { useDependencies } from '@/contexts/dependencies-context';
 import { useSession } from '@/contexts/session-context';
 import type { RawCard } from '@/domain/card';
 import { callFunction } from '@/services/call-function';
-import { addCard, listPaymentMethods } from '@/services/payment-methods';
+import { logBackgroundError } from '@/services/errors';
+import { addCard, listPaymentMethods, removeDuplicateCards } from '@/services/payment-methods';
 import { getDinerQueryKey } from '@/services/query-client';
 
 const getCardsQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'paymentMethods');
@@ -40,6 +41,7 @@ function useCardMutation<Variables, Result>(mutationFn: (variables: Variables) =
 /** The mutation resolves to the `paymentMethodId`, or to null when the gateway refuses the card. */
 export function useAddCard() {
   const { connection, cardTokenizer } = useDependencies();
+  const { uid } = useSession();
   // `addCard` is idempotent per token, so a retry after a lost response saves no duplicate.
   const [tokensByCard] = useState(() => new Map<string, string>());
 
@@ -49,7 +51,11 @@ export function useAddCard() {
     if (!gatewayToken) return null;
     tokensByCard.set(cardKey, gatewayToken);
     const paymentMethodId = await addCard(connection, gatewayToken);
-    if (!paymentMethodId) tokensByCard.delete(cardKey);
+    if (!paymentMethodId) {
+      tokensByCard.delete(cardKey);
+      return null;
+    }
+    if (uid) await removeDuplicateCards(connection, uid, paymentMethodId).catch(logBackgroundError);
     return paymentMethodId;
   });
 }

@@ -1,5 +1,6 @@
 import { collection, getDocsFromServer } from 'firebase/firestore';
 
+import { isSameCard } from '@/domain/card';
 import { paymentMethodSchema } from '@/domain/schemas/payment-method';
 import type { PaymentMethod } from '@/domain/schemas/payment-method';
 import { parseSnapshot } from '@/domain/snapshot';
@@ -29,5 +30,21 @@ export async function addCard(
   } catch (error) {
     if (getErrorCode(error) === 'functions/invalid-argument') return null;
     throw error;
+  }
+}
+
+/** Keeps the new entry `paymentMethodId`, because it can correct an earlier entry's CVC. */
+export async function removeDuplicateCards(
+  connection: FirebaseConnection,
+  uid: string,
+  paymentMethodId: string,
+): Promise<void> {
+  const cards = await listPaymentMethods(connection, uid);
+  const newCard = cards.find(({ id }) => id === paymentMethodId);
+  if (!newCard) return;
+
+  for (const duplicate of cards.filter((card) => card !== newCard && isSameCard(card, newCard))) {
+    if (duplicate.isDefault) await callFunction(connection, 'setDefaultCard', { paymentMethodId });
+    await callFunction(connection, 'removeCard', { paymentMethodId: duplicate.id });
   }
 }

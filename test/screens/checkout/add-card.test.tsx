@@ -90,6 +90,26 @@ describe('a new card', () => {
     expect(listRequests('tokens')).toHaveLength(2);
   });
 
+  test('replaces an earlier entry of the same card, and inherits its default flag', async () => {
+    const scenario = await createScenario({
+      cards: [
+        { id: 'earlier-entry', cardNumber: MASTERCARD_FIELDS['Card number'], expYear: EXPIRY_YEAR },
+        { isDefault: false },
+      ],
+    });
+    await openCheckout(scenario);
+    await pressButton('Change payment method');
+    await pressButton('Add a new card');
+
+    await fillFields(MASTERCARD_FIELDS);
+    await pressButton('Save card');
+
+    await waitFor(() => expect(screen.queryByLabelText('Card number')).not.toBeOnTheScreen());
+    const mastercards = (await listSavedCards(scenario)).filter(({ last4 }) => last4 === '4444');
+    expect(mastercards).toMatchObject([{ isDefault: true }]);
+    expect((await scenario.cardsReference.doc('earlier-entry').get()).exists).toBe(false);
+  });
+
   test('has its number sent to the gateway, and to no function, document, log or storage', async () => {
     const logSpies = (['log', 'info', 'warn', 'debug'] as const).map((level) =>
       jest.spyOn(console, level),

@@ -96,7 +96,7 @@ test('asks to confirm a price that changed before Checkout opened, and sends not
 });
 
 describe('a restaurant that is open from 11:00 to 21:00', () => {
-  const setLocalTime = (localTime: string) => setDeviceTime(`2026-01-09T${localTime}:00-08:00`);
+  const setLocalTime = (localTime: string) => setDeviceTime(`2026-01-09T${localTime}-08:00`);
 
   async function openCheckoutAt(localTime: string, overrides: Partial<Restaurant> = {}) {
     setLocalTime(localTime);
@@ -148,6 +148,15 @@ describe('a restaurant that is open from 11:00 to 21:00', () => {
 
     setLocalTime('21:00');
     returnToForeground();
+
+    expect(await screen.findByText('Closed for today')).toBeOnTheScreen();
+  });
+
+  test('is closed from the closing minute while Checkout stays in the foreground', async () => {
+    await openCheckoutAt('20:59:59');
+    expect(screen.getByRole('radio', { name: /^ASAP/ })).toBeChecked();
+
+    setLocalTime('21:00');
 
     expect(await screen.findByText('Closed for today')).toBeOnTheScreen();
   });

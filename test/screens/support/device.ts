@@ -33,7 +33,7 @@ beforeEach(() => {
 
 /** The app's clock: the real time until `setDeviceTime` is called. */
 export function getDeviceTime(): Date {
-  return fixedNow ?? new Date();
+  return new Date(fixedNow ?? Date.now());
 }
 
 /** Stops the app's clock at `time`. A rendered screen reads it after `returnToForeground`. */
