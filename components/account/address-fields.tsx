@@ -6,8 +6,8 @@ import type { TextInput } from 'react-native';
 import { FormField } from '@/components/ui/form-field';
 import { SPACING } from '@/constants/tokens';
 import type { AddressFormValues } from '@/domain/address-form';
-import { getPhoneMask } from '@/domain/phone';
 import { useZipMatch } from '@/hooks/use-addresses';
+import { PhoneField } from './phone-field';
 
 const ZIP_MASK = [/\d/, /\d/, /\d/, /\d/, /\d/];
 
@@ -32,9 +32,7 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
         autoComplete="address-line1"
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => line2Ref.current?.focus()}
+        nextFieldRef={line2Ref}
       />
       <View style={styles.row}>
         <FormField
@@ -46,9 +44,7 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
           autoComplete="address-line2"
           autoCapitalize="words"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => zipRef.current?.focus()}
+          nextFieldRef={zipRef}
           style={styles.column}
         />
         <FormField
@@ -61,25 +57,17 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
           error={zipMatch === null ? 'Address not found' : undefined}
           autoComplete="postal-code"
           inputMode="numeric"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => phoneRef.current?.focus()}
+          nextFieldRef={phoneRef}
           style={styles.column}
         />
       </View>
-      <FormField
+      <PhoneField
         ref={phoneRef}
         form={form}
-        name="phone"
-        label="Phone"
         placeholder={isPhoneRequired ? undefined : 'Optional'}
         hint="The driver calls this number if they can’t find you"
-        mask={getPhoneMask}
-        autoComplete="tel"
-        inputMode="tel"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => labelRef.current?.focus()}
+
+        nextFieldRef={labelRef}
       />
       <FormField
         ref={labelRef}

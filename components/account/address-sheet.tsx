@@ -4,9 +4,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { TextButton } from '@/components/ui/text-button';
 import { useSession } from '@/contexts/session-context';
 import { suggestAddressLabel, validateAddressForm } from '@/domain/address-form';
@@ -61,29 +59,13 @@ function OpenAddressSheet({
 
   return (
     <>
-      <Sheet
-        isOpen
+      <FormSheet
         title={address ? 'Edit address' : 'Add an address'}
-        hasUnsavedInput={form.dirty}
-        isBusy={save.isPending}
+        form={form}
+        mutation={save}
+        submitLabel="Save address"
+        subject="this address"
         onClose={onClose}
-        footerReason={isOnline ? undefined : 'You’re offline. Reconnect to save this address.'}
-        footer={
-          <>
-            {save.isError && isOnline && (
-              <Banner
-                tone="error"
-                message="We couldn’t save this address. Check your connection and try again."
-              />
-            )}
-            <Button
-              label="Save address"
-              isLoading={save.isPending}
-              isDisabled={!isOnline}
-              onPress={form.handleSubmit}
-            />
-          </>
-        }
       >
         <AddressFields form={form} isPhoneRequired={isPhoneRequired} />
         {address && (
@@ -96,7 +78,7 @@ function OpenAddressSheet({
             style={styles.deleteButton}
           />
         )}
-      </Sheet>
+      </FormSheet>
       {address && isConfirmingDelete && (
         <DeleteAddressSheet
           uid={uid}

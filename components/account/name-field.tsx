@@ -1,14 +1,6 @@
-import type { FormikProps } from 'formik';
+import { FormField, type FormFieldProps } from '@/components/ui/form-field';
 
-import { FormField } from '@/components/ui/form-field';
-import type { TextFieldProps } from '@/components/ui/text-field';
-
-interface NameFieldProps<Values> extends Pick<
-  TextFieldProps,
-  'autoFocus' | 'enterKeyHint' | 'onSubmitEditing'
-> {
-  form: FormikProps<Values>;
-}
+type NameFieldProps<Values> = Omit<FormFieldProps<Values>, 'name' | 'label'>;
 
 export function NameField<Values extends { name: string }>(props: NameFieldProps<Values>) {
   return (

@@ -1,19 +1,17 @@
 import lockIcon from '@iconify-icons/mdi/lock-outline';
 import { useFormik } from 'formik';
 
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
+import { FormSheet } from '@/components/ui/form-sheet';
 import { useDependencies } from '@/contexts/dependencies-context';
 import { parseCardInput } from '@/domain/card';
 import type { CardInput } from '@/domain/card';
-import { useIsOnline } from '@/hooks/use-is-online';
 import { useAddCard } from '@/hooks/use-payment-methods';
 
 import { CardFields } from './card-fields';
 import { Footnote } from './footnote';
 
 const EMPTY_CARD: CardInput = { cardNumber: '', expiry: '', cvc: '' };
+const REFUSAL_MESSAGE = 'This card wasn’t accepted. Check its details or use another card.';
 
 interface CardFormProps {
   /** Called before `onClose`, after `usePaymentMethods` is refetched. */
@@ -28,7 +26,6 @@ export function AddCardSheet({ isOpen, ...formProps }: CardFormProps & { isOpen:
 
 function OpenAddCardSheet({ onAdded, onClose }: CardFormProps) {
   const { getNow } = useDependencies();
-  const isOnline = useIsOnline();
   const addCard = useAddCard();
   const validateCard = (values: CardInput) => parseCardInput(values, getNow()).errors;
 
@@ -52,41 +49,20 @@ function OpenAddCardSheet({ onAdded, onClose }: CardFormProps) {
   });
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       title="Add a card"
-      hasUnsavedInput={form.dirty}
-      isBusy={addCard.isPending}
+      form={form}
+      mutation={addCard}
+      submitLabel="Save card"
+      subject="this card"
+      refusalMessage={addCard.data === null ? REFUSAL_MESSAGE : undefined}
       onClose={onClose}
-      footerReason={isOnline ? undefined : 'You’re offline. Reconnect to save this card.'}
-      footer={
-        <>
-          {addCard.isError && isOnline && (
-            <Banner
-              tone="error"
-              message="We couldn’t save this card. Check your connection and try again."
-            />
-          )}
-          {addCard.data === null && (
-            <Banner
-              tone="error"
-              message="This card wasn’t accepted. Check its details or use another card."
-            />
-          )}
-          <Button
-            label="Save card"
-            isLoading={addCard.isPending}
-            isDisabled={!isOnline}
-            onPress={form.handleSubmit}
-          />
-        </>
-      }
     >
       <CardFields form={form} />
       <Footnote
         icon={lockIcon}
         text="Your card goes straight to our payment processor. Takewell never stores its full number."
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -35,9 +35,7 @@ export function CardFields({ form }: CardFieldsProps) {
         }
         keyboardType="number-pad"
         autoComplete="cc-number"
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => expiryRef.current?.focus()}
+        nextFieldRef={expiryRef}
       />
       <View style={styles.row}>
         <FormField
@@ -49,9 +47,7 @@ export function CardFields({ form }: CardFieldsProps) {
           mask={getExpiryMask}
           keyboardType="number-pad"
           autoComplete="cc-exp"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => cvcRef.current?.focus()}
+          nextFieldRef={cvcRef}
           style={styles.column}
         />
         <FormField

@@ -30,9 +30,7 @@ export function VehicleBlock({ form }: { form: FormikProps<CheckoutValues> }) {
           maxLength={MAX_VEHICLE_FIELD_LENGTH}
           autoCapitalize="words"
           autoCorrect={false}
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => colourRef.current?.focus()}
+          nextFieldRef={colourRef}
           style={styles.column}
         />
         <FormField
@@ -43,9 +41,7 @@ export function VehicleBlock({ form }: { form: FormikProps<CheckoutValues> }) {
           placeholder="e.g. Blue"
           maxLength={MAX_VEHICLE_FIELD_LENGTH}
           autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => plateRef.current?.focus()}
+          nextFieldRef={plateRef}
           style={styles.column}
         />
       </View>
