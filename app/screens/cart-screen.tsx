@@ -1,11 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { CartView } from '@/components/cart/cart-view';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { TabHeader } from '@/components/ui/tab-header';
 import { useCart } from '@/contexts/cart-context';
+import { useOpenTab } from '@/hooks/use-open-tab';
 
 export function CartScreen() {
   const cart = useCart();
@@ -13,7 +12,7 @@ export function CartScreen() {
 }
 
 function EmptyCart() {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
 
   return (
     <>
@@ -23,10 +22,7 @@ function EmptyCart() {
           illustration="shopping-bags"
           title="Your cart is empty"
           message="Add a dish from a restaurant near you, and it will wait here."
-          action={{
-            label: 'Browse restaurants',
-            onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
-          }}
+          action={{ label: 'Browse restaurants', onPress: () => openTab('Discover') }}
         />
       </ScreenScrollView>
     </>

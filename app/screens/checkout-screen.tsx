@@ -7,9 +7,11 @@ import { StackHeader } from '@/components/ui/stack-header';
 import { useCart } from '@/contexts/cart-context';
 import { useSession } from '@/contexts/session-context';
 import { useCheckoutPreferences } from '@/hooks/use-checkout-form';
+import { useOpenTab } from '@/hooks/use-open-tab';
 import type { RootScreenProps } from '@/types/routes';
 
 export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
+  const openTab = useOpenTab();
   const cart = useCart();
   const { status, uid } = useSession();
   const preferences = useCheckoutPreferences(uid);
@@ -26,10 +28,7 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
             illustration="shopping-bags"
             title="Nothing to check out"
             message="Add a dish to your cart to start an order."
-            action={{
-              label: 'Browse restaurants',
-              onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-            }}
+            action={{ label: 'Browse restaurants', onPress: () => openTab('Discover') }}
           />
         )}
         {cart && status === 'guest' && (

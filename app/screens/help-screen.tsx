@@ -15,7 +15,8 @@ import { isOrderActive } from '@/domain/order-status';
 import { useContactActions } from '@/hooks/use-contact-actions';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useNow } from '@/hooks/use-now';
-import { useActiveOrders, useOrder, useOrderHistory } from '@/hooks/use-orders';
+import { useOrdersInProgress } from '@/hooks/use-order-lists';
+import { useOrder, useOrderHistory } from '@/hooks/use-orders';
 import type { RootScreenProps } from '@/types/routes';
 
 export function HelpScreen({ route, navigation }: RootScreenProps<'Help'>) {
@@ -24,7 +25,7 @@ export function HelpScreen({ route, navigation }: RootScreenProps<'Help'>) {
   const isOnline = useIsOnline();
   const { callPhone } = useContactActions();
   const selectedOrder = useOrder(route.params?.orderId);
-  const activeOrder = useActiveOrders().data?.find((candidate) => isOrderActive(candidate, now));
+  const [activeOrder] = useOrdersInProgress();
   const newestOrder = useOrderHistory().data?.[0];
   const defaultOrder = selectedOrder.isLoading ? undefined : (activeOrder ?? newestOrder);
   const order = selectedOrder.data ?? defaultOrder;

@@ -2,9 +2,11 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { StackHeader } from '@/components/ui/stack-header';
-import type { RootScreenProps } from '@/types/routes';
+import { useOpenTab } from '@/hooks/use-open-tab';
 
-export function NotFoundScreen({ navigation }: RootScreenProps<'NotFound'>) {
+export function NotFoundScreen() {
+  const openTab = useOpenTab();
+
   return (
     <Screen>
       <StackHeader title="Takewell" />
@@ -13,10 +15,7 @@ export function NotFoundScreen({ navigation }: RootScreenProps<'NotFound'>) {
           illustration="map"
           title="We can’t find that page"
           message="The link may be old or incomplete."
-          action={{
-            label: 'Browse restaurants',
-            onPress: () => navigation.popTo('Tabs', { screen: 'Discover' }),
-          }}
+          action={{ label: 'Browse restaurants', onPress: () => openTab('Discover') }}
         />
       </ScreenScrollView>
     </Screen>

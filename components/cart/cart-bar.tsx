@@ -1,5 +1,4 @@
 import shoppingIcon from '@iconify-icons/mdi/shopping-outline';
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 
@@ -9,6 +8,7 @@ import { DURATIONS_MS, SPACING } from '@/constants/tokens';
 import { useCart } from '@/contexts/cart-context';
 import { countItems } from '@/domain/cart';
 import { useCheckedCart } from '@/hooks/use-checked-cart';
+import { useOpenTab } from '@/hooks/use-open-tab';
 import type { Cart } from '@/services/cart-store';
 import { formatCount } from '@/utils/format-number';
 
@@ -24,7 +24,7 @@ export function CartBar({ restaurantId }: { restaurantId: string }) {
 }
 
 function VisibleCartBar({ cart }: { cart: Cart }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const checkedCart = useCheckedCart(cart);
   const hasIcon = useWindowDimensions().width >= MIN_WIDTH_FOR_ICON;
   const itemCount = countItems(cart.lines);
@@ -38,7 +38,7 @@ function VisibleCartBar({ cart }: { cart: Cart }) {
             aria-label={`Cart, ${formatCount(itemCount, 'item')}`}
             icon={hasIcon ? shoppingIcon : undefined}
             variant="secondary"
-            onPress={() => navigation.navigate('Tabs', { screen: 'Cart' }, { pop: true })}
+            onPress={() => openTab('Cart')}
             style={styles.cartButton}
           />
           <CheckoutButton checkedCart={checkedCart} style={styles.checkoutButton} />

@@ -2,7 +2,6 @@ import chevronDownIcon from '@iconify-icons/mdi/chevron-down';
 import chevronUpIcon from '@iconify-icons/mdi/chevron-up';
 import pencilIcon from '@iconify-icons/mdi/pencil-outline';
 import storefrontIcon from '@iconify-icons/mdi/storefront-outline';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -15,12 +14,13 @@ import { DURATIONS_MS, SPACING } from '@/constants/tokens';
 import { useLocation } from '@/contexts/location-context';
 import { countItems, getLineKey } from '@/domain/cart';
 import { calculateDistanceMi } from '@/domain/distance';
+import { useOpenTab } from '@/hooks/use-open-tab';
 import type { Cart } from '@/services/cart-store';
 import { formatStreet } from '@/utils/format-address';
 import { formatCount, formatDistance } from '@/utils/format-number';
 
 export function OrderSummary({ cart: { restaurant, lines } }: { cart: Cart }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { location } = useLocation();
   const [isExpanded, setIsExpanded] = useState(false);
   const street = formatStreet(restaurant.address);
@@ -50,7 +50,7 @@ export function OrderSummary({ cart: { restaurant, lines } }: { cart: Cart }) {
           <TextButton
             label="Edit cart"
             icon={pencilIcon}
-            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Cart' }))}
+            onPress={() => openTab('Cart')}
             style={styles.editButton}
           />
         </Animated.View>

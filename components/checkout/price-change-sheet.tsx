@@ -1,5 +1,4 @@
 import tagIcon from '@iconify-icons/mdi/tag-outline';
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -11,6 +10,7 @@ import { listRepricedLines } from '@/domain/price-change';
 import type { PriceChange } from '@/domain/price-change';
 import type { Checkout } from '@/hooks/use-checkout';
 
+import { useOpenTab } from '@/hooks/use-open-tab';
 import { PayButton } from './pay-button';
 import { PriceChangeRows } from './price-change-rows';
 
@@ -22,7 +22,7 @@ interface PriceChangeSheetProps {
 }
 
 export function PriceChangeSheet({ checkout, change }: PriceChangeSheetProps) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const { blocker, cart, isSending, closePriceChange } = checkout;
   const subject = listRepricedLines(change).length > 0 ? 'menu' : 'charges';
 
@@ -42,7 +42,7 @@ export function PriceChangeSheet({ checkout, change }: PriceChangeSheetProps) {
             label="Back to cart"
             variant="secondary"
             isDisabled={isSending}
-            onPress={() => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Cart' }))}
+            onPress={() => openTab('Cart')}
           />
         </View>
       }

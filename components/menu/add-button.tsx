@@ -1,18 +1,14 @@
 import plusIcon from '@iconify-icons/mdi/plus';
 import { useEffect, useRef } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { DURATIONS_MS, RADII, SHADOWS, SIZES, SPACING } from '@/constants/tokens';
+import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/tokens';
 import type { MenuItem } from '@/domain/schemas/menu';
+import { usePulse } from '@/hooks/use-pulse';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 const BADGE_SIZE = 32;
@@ -74,19 +70,16 @@ export function AddButton({
 
 /** Pulses when `quantity` increases, but not when a recycled row receives another `itemId`. */
 function useQuantityPulse(itemId: string, quantity: number) {
-  const scale = useSharedValue(1);
+  const { pulseStyle, startPulse } = usePulse();
   const previousRef = useRef({ itemId, quantity });
 
   useEffect(() => {
     const previous = previousRef.current;
     previousRef.current = { itemId, quantity };
-    if (previous.itemId !== itemId || previous.quantity >= quantity) return;
+    if (previous.itemId === itemId && previous.quantity < quantity) startPulse();
+  }, [itemId, quantity, startPulse]);
 
-    const timing = { duration: DURATIONS_MS.medium / 2 };
-    scale.set(withSequence(withTiming(1.25, timing), withTiming(1, timing)));
-  }, [itemId, quantity, scale]);
-
-  return useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  return pulseStyle;
 }
 
 const useStyles = createThemedStyles((colors) => ({

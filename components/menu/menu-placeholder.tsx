@@ -1,18 +1,15 @@
-import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 
+import { useOpenTab } from '@/hooks/use-open-tab';
 import { MenuSkeleton } from './menu-skeleton';
 
 /** Explains why `query`, for a restaurant or its menu, has no dish to show. */
 export function MenuPlaceholder({ query }: { query: UseQueryResult }) {
-  const navigation = useNavigation();
-  const action = {
-    label: 'Browse restaurants',
-    onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }, { pop: true }),
-  };
+  const openTab = useOpenTab();
+  const action = { label: 'Browse restaurants', onPress: () => openTab('Discover') };
 
   if (query.data === null) {
     return (

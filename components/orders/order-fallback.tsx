@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
@@ -7,6 +6,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { useSession } from '@/contexts/session-context';
 import type { Order } from '@/domain/schemas/order';
 
+import { useOpenTab } from '@/hooks/use-open-tab';
 import { SignInPrompt } from './sign-in-prompt';
 
 interface OrderFallbackProps {
@@ -16,7 +16,7 @@ interface OrderFallbackProps {
 
 /** The guest, not-found, error or loading state of an order query that has no order. */
 export function OrderFallback({ query, skeleton }: OrderFallbackProps) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
   const session = useSession();
 
   if (session.status === 'guest') return <SignInPrompt />;
@@ -26,10 +26,7 @@ export function OrderFallback({ query, skeleton }: OrderFallbackProps) {
         illustration="receipt"
         title="We can’t find that order"
         message="It may belong to another account."
-        action={{
-          label: 'See your orders',
-          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Orders' })),
-        }}
+        action={{ label: 'See your orders', onPress: () => openTab('Orders') }}
       />
     );
   }

@@ -2,14 +2,10 @@ import minusIcon from '@iconify-icons/mdi/minus';
 import plusIcon from '@iconify-icons/mdi/plus';
 import trashIcon from '@iconify-icons/mdi/trash-can-outline';
 import { AccessibilityInfo, View } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
-import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/tokens';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { usePulse } from '@/hooks/use-pulse';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { playHaptic } from '@/services/haptics';
 
@@ -41,8 +37,7 @@ export function Stepper({
   isDisabled = false,
 }: StepperProps) {
   const styles = useStyles();
-  const scale = useSharedValue(1);
-  const valueStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const { pulseStyle, startPulse } = usePulse();
   const iconSize = size === 'large' ? 22 : 18;
   const isRemovable = onRemove !== undefined && value <= MIN_VALUE;
   const canDecrease = !isDisabled && (isRemovable || value > MIN_VALUE);
@@ -51,8 +46,7 @@ export function Stepper({
   function changeValue(nextValue: number) {
     playHaptic('selection');
     AccessibilityInfo.announceForAccessibility(`Quantity ${nextValue}`);
-    const timing = { duration: DURATIONS_MS.medium / 2 };
-    scale.set(withSequence(withTiming(1.25, timing), withTiming(1, timing)));
+    startPulse();
     onChange(nextValue);
   }
 
@@ -71,7 +65,7 @@ export function Stepper({
           color={canDecrease ? 'text' : 'outline'}
         />
       </Touchable>
-      <Animated.View style={[styles.value, size === 'small' && styles.smallValue, valueStyle]}>
+      <Animated.View style={[styles.value, size === 'small' && styles.smallValue, pulseStyle]}>
         <Text variant="bodyStrong" align="center" isTabular>
           {value}
         </Text>

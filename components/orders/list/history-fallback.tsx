@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
+import { useOpenTab } from '@/hooks/use-open-tab';
 import type { OrderHistory } from '@/hooks/use-orders';
 
 import { HistorySkeleton } from './history-skeleton';
 
 /** The loading, error or empty state of the history. It is blank when every order is in progress. */
 export function HistoryFallback({ history }: { history: OrderHistory }) {
-  const navigation = useNavigation();
+  const openTab = useOpenTab();
 
   if (history.data?.length === 0) {
     return (
@@ -16,10 +15,7 @@ export function HistoryFallback({ history }: { history: OrderHistory }) {
         illustration="receipt"
         title="No orders yet"
         message="Your orders and receipts will show up here."
-        action={{
-          label: 'Browse',
-          onPress: () => navigation.navigate('Tabs', { screen: 'Discover' }),
-        }}
+        action={{ label: 'Browse', onPress: () => openTab('Discover') }}
       />
     );
   }
