@@ -3,8 +3,7 @@ import { onAuthStateChanged } from 'firebase/auth';
 import type { FirebaseConnection } from './firebase';
 
 export type Session =
-  | { status: 'restoring' | 'guest'; uid: null }
-  | { status: 'signed_in'; uid: string; email: string };
+  { status: 'restoring' | 'guest'; uid: null } | { status: 'signed_in'; uid: string };
 
 /** An account with an unverified e-mail owns no data, so it is reported as a guest. */
 export function subscribeToSession(
@@ -14,7 +13,7 @@ export function subscribeToSession(
   return onAuthStateChanged(auth, (user) => {
     onChange(
       user?.email && user.emailVerified
-        ? { status: 'signed_in', uid: user.uid, email: user.email }
+        ? { status: 'signed_in', uid: user.uid }
         : { status: 'guest', uid: null },
     );
   });

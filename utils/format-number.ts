@@ -21,6 +21,6 @@ export function formatDistance(distanceMi: number): string {
 }
 
 /** "1 item", "2 items", "1,000 restaurants". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${groupThousands(String(count))} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, noun: string): string {
+  return `${groupThousands(String(count))} ${noun}${count === 1 ? '' : 's'}`;
 }

@@ -30,7 +30,6 @@ export function RestaurantScreen({ route }: RootScreenProps<'Restaurant'>) {
   return (
     <Screen>
       <RestaurantView
-        key={restaurantId}
         restaurant={restaurantQuery.data}
         menuQuery={menuQuery}
         onRefresh={() => Promise.all([restaurantQuery.refetch(), menuQuery.refetch()])}

@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
-
 import { useOpenTab } from '@/hooks/use-open-tab';
+
 import { MenuSkeleton } from './menu-skeleton';
 
 /** Explains why `query`, for a restaurant or its menu, has no dish to show. */

@@ -5,8 +5,8 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { useSession } from '@/contexts/session-context';
 import type { Order } from '@/domain/schemas/order';
-
 import { useOpenTab } from '@/hooks/use-open-tab';
+
 import { SignInPrompt } from './sign-in-prompt';
 
 interface OrderFallbackProps {

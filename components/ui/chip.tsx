@@ -1,4 +1,4 @@
-import type { AccessibilityProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
+import type { AccessibilityProps, ViewProps } from 'react-native';
 
 import type { IllustrationName } from '@/constants/illustrations';
 import { RADII, SHADOWS, SIZES, SPACING } from '@/constants/tokens';
@@ -14,13 +14,12 @@ interface ChipProps extends AccessibilityProps, Pick<ViewProps, 'onLayout'> {
   label: string;
   onPress: () => void;
   /** `checkbox` for a filter, `tab` for a category, `button` for an action. */
-  role?: 'button' | 'checkbox' | 'radio' | 'tab';
+  role?: 'button' | 'checkbox' | 'tab';
   isSelected?: boolean;
   /** Gives the chip a shadow, for use over a map. */
   isFloating?: boolean;
   icon?: IconSource;
   illustration?: IllustrationName;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Chip({
@@ -30,7 +29,6 @@ export function Chip({
   isFloating = false,
   icon,
   illustration,
-  style,
   ...touchableProps
 }: ChipProps) {
   const styles = useStyles();
@@ -40,11 +38,11 @@ export function Chip({
     <Touchable
       role={role}
       aria-label={label}
-      aria-checked={role === 'checkbox' || role === 'radio' ? isSelected : undefined}
+      aria-checked={role === 'checkbox' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       hitSlop={(SIZES.touchTarget - SIZES.chip) / 2}
       {...touchableProps}
-      style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected, style]}
+      style={[styles.chip, isFloating && styles.floating, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={18} color={foreground} />}
       {illustration && <Illustration name={illustration} size={20} />}

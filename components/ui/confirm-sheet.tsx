@@ -17,9 +17,7 @@ interface ConfirmSheetProps {
   /** Details between the message and the buttons. */
   children?: ReactNode;
   confirmLabel: string;
-  /** A formatted price on the confirm button. */
-  confirmAmount?: string;
-  cancelLabel?: string;
+  cancelLabel: string;
   isDestructive?: boolean;
   /** Shows a spinner in the confirm button and blocks closing. */
   isBusy?: boolean;
@@ -35,8 +33,7 @@ export function ConfirmSheet({
   icon,
   children,
   confirmLabel,
-  confirmAmount,
-  cancelLabel = 'Cancel',
+  cancelLabel,
   isDestructive = false,
   isBusy = false,
   onConfirm,
@@ -58,7 +55,7 @@ export function ConfirmSheet({
         <View style={styles.buttons}>
           <Button
             label={confirmLabel}
-            amount={confirmAmount}
+
             variant={isDestructive ? 'danger' : 'primary'}
             isLoading={isBusy}
             onPress={onConfirm}

@@ -1,6 +1,4 @@
-import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { IllustrationName } from '@/constants/illustrations';
 import { RADII, SPACING } from '@/constants/tokens';
@@ -19,25 +17,15 @@ interface EmptyStateProps {
   title: string;
   message: string;
   action?: { label: string; onPress: () => void; isLoading?: boolean };
-  /** A secondary action under the button. */
-  children?: ReactNode;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** A block that grows to fill its parent, usually a `ScreenScrollView`. */
-export function EmptyState({
-  illustration,
-  title,
-  message,
-  action,
-  children,
-  style,
-}: EmptyStateProps) {
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
   const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
 
   return (
-    <Block style={[styles.block, isCompact && styles.compactBlock, style]}>
+    <Block style={[styles.block, isCompact && styles.compactBlock]}>
       <View style={[styles.circle, isCompact && styles.compactCircle]}>
         <Illustration name={illustration} size={isCompact ? 40 : 88} />
       </View>
@@ -48,7 +36,6 @@ export function EmptyState({
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
-      {children}
     </Block>
   );
 }

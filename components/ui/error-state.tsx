@@ -1,5 +1,3 @@
-import type { StyleProp, ViewStyle } from 'react-native';
-
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 import { EmptyState } from './empty-state';
@@ -10,7 +8,6 @@ interface ErrorStateProps {
   message?: string;
   onRetry: () => void;
   isRetrying?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function ErrorState({
@@ -18,7 +15,6 @@ export function ErrorState({
   message = 'Check your connection and try again.',
   onRetry,
   isRetrying,
-  style,
 }: ErrorStateProps) {
   useAnnouncement(title);
 
@@ -28,7 +24,6 @@ export function ErrorState({
       title={title}
       message={message}
       action={{ label: 'Try again', onPress: onRetry, isLoading: isRetrying }}
-      style={style}
     />
   );
 }

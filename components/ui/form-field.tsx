@@ -1,7 +1,7 @@
 import type { FormikProps } from 'formik';
-
 import type { RefObject } from 'react';
 import type { TextInput } from 'react-native';
+
 import { TextField } from './text-field';
 import type { TextFieldProps } from './text-field';
 

@@ -1,12 +1,10 @@
 import wifiOffIcon from '@iconify-icons/mdi/wifi-off';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Banner } from './banner';
 
 interface OfflineBannerProps {
   /** What being offline means on this screen. */
   message: string;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function OfflineBanner(props: OfflineBannerProps) {

@@ -24,7 +24,6 @@ interface StepperProps {
   /** Replaces the minus button at a value of 1. */
   onRemove?: () => void;
   size?: 'small' | 'large';
-  isDisabled?: boolean;
 }
 
 export function Stepper({
@@ -34,14 +33,13 @@ export function Stepper({
   itemName,
   onRemove,
   size = 'small',
-  isDisabled = false,
 }: StepperProps) {
   const styles = useStyles();
   const { pulseStyle, startPulse } = usePulse();
   const iconSize = size === 'large' ? 22 : 18;
   const isRemovable = onRemove !== undefined && value <= MIN_VALUE;
-  const canDecrease = !isDisabled && (isRemovable || value > MIN_VALUE);
-  const canIncrease = !isDisabled && value < max;
+  const canDecrease = isRemovable || value > MIN_VALUE;
+  const canIncrease = value < max;
 
   function changeValue(nextValue: number) {
     playHaptic('selection');

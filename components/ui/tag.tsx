@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { RADII, SPACING, TONES } from '@/constants/tokens';
 import type { Tone } from '@/constants/tokens';
@@ -13,15 +12,14 @@ interface TagProps {
   label: string;
   tone?: Tone;
   icon?: IconSource;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Tag({ label, tone = 'neutral', icon, style }: TagProps) {
+export function Tag({ label, tone = 'neutral', icon }: TagProps) {
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
 
   return (
-    <View style={[styles.tag, { backgroundColor: colors[background] }, style]}>
+    <View style={[styles.tag, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} size={14} color={foreground} />}
       <Text variant="captionStrong" color={foreground} style={styles.label}>
         {label}

@@ -4,8 +4,7 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { useTheme } from '@/hooks/use-theme';
 
-interface TouchableProps
-  extends AccessibilityProps, Pick<PressableProps, 'hitSlop' | 'onLayout' | 'testID'> {
+interface TouchableProps extends AccessibilityProps, Pick<PressableProps, 'hitSlop' | 'onLayout'> {
   children: ReactNode;
   onPress: () => void;
   isDisabled?: boolean;

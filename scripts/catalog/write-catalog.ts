@@ -3,8 +3,8 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Firestore } from 'firebase-admin/firestore';
 
 import { menuCategorySchema } from '@/domain/schemas/menu';
-
 import { processConcurrently } from '@/functions/src/concurrency';
+
 import { buildDocuments } from './build-documents';
 import type { Catalog, CatalogRestaurant } from './catalog-schema';
 

@@ -1,5 +1,6 @@
 import type { Duration } from 'date-fns';
 import { add } from 'date-fns/add';
+
 import { parseSnapshot } from '@/domain/snapshot';
 import type { Dependencies } from '@/functions/src/dependencies';
 import type { Email } from '@/functions/src/messaging/email-sender';
@@ -7,9 +8,9 @@ import { createPushSender } from '@/functions/src/messaging/push-sender';
 import type { PushMessage } from '@/functions/src/messaging/push-sender';
 import { getOrderReference, storedOrderSchema } from '@/functions/src/orders/stored-order';
 import { createPaymentGateway } from '@/functions/src/payments/payment-gateway';
-
 import { startFakeGateway } from '@/test/fakes/fake-gateway';
 import { APPROVED_CARD_NUMBER } from '@/test/fakes/test-cards';
+
 import { connectAdmin } from './admin-connection';
 
 /** A Friday, 12:00 in America/Los_Angeles. */

@@ -81,7 +81,7 @@ export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPrevi
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  background: { borderBottomLeftRadius: 0, borderBottomRightRadius: 0, boxShadow: SHADOWS.bar },
+  background: { boxShadow: SHADOWS.bar },
   handle: {
     alignSelf: 'center',
     width: 40,
