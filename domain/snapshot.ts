@@ -13,3 +13,10 @@ export function parseSnapshot<Schema extends z.ZodType>(
 ): z.infer<Schema> {
   return schema.parse({ ...snapshot.data(), id: snapshot.id });
 }
+
+export function parseQuerySnapshot<Schema extends z.ZodType>(
+  schema: Schema,
+  { docs }: { docs: Snapshot[] },
+): z.infer<Schema>[] {
+  return docs.map((snapshot) => parseSnapshot(schema, snapshot));
+}

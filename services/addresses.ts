@@ -2,7 +2,7 @@ import { collection, doc, getDocsFromServer } from 'firebase/firestore';
 
 import { addressSchema } from '@/domain/schemas/address';
 import type { Address } from '@/domain/schemas/address';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 
 import type { FirebaseConnection } from './firebase';
 import { runOnlineWrite } from './online-write';
@@ -16,7 +16,7 @@ export async function listAddresses(
   uid: string,
 ): Promise<Address[]> {
   const snapshot = await getDocsFromServer(getAddressCollection(connection, uid));
-  return snapshot.docs.map((document) => parseSnapshot(addressSchema, document));
+  return parseQuerySnapshot(addressSchema, snapshot);
 }
 
 /** Creates or replaces the document with `address.id`. */

@@ -17,7 +17,7 @@ import { menuCategorySchema } from '@/domain/schemas/menu';
 import type { MenuCategory } from '@/domain/schemas/menu';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
 import type { Restaurant } from '@/domain/schemas/restaurant';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot, parseSnapshot } from '@/domain/snapshot';
 
 import { logBackgroundError } from './errors';
 import type { FirebaseConnection } from './firebase';
@@ -69,6 +69,6 @@ export async function fetchMenu(
   if (!idSchema.safeParse(restaurantId).success) return [];
 
   const categories = collection(firestore, 'restaurants', restaurantId, 'menuCategories');
-  const { docs } = await getDocsFromServer(query(categories, orderBy('sort')));
-  return docs.map((snapshot) => parseSnapshot(menuCategorySchema, snapshot));
+  const snapshot = await getDocsFromServer(query(categories, orderBy('sort')));
+  return parseQuerySnapshot(menuCategorySchema, snapshot);
 }

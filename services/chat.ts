@@ -12,7 +12,7 @@ import type { QuerySnapshot } from 'firebase/firestore';
 
 import { chatMessageSchema } from '@/domain/schemas/chat-message';
 import type { ChatMessage } from '@/domain/schemas/chat-message';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 
 import type { FirebaseConnection } from './firebase';
 import { listenWithRetry } from './listener';
@@ -38,7 +38,7 @@ function buildMessagesQuery(connection: FirestoreConnection, { orderId, maxCount
 
 /** Returns the messages oldest first. */
 function parseMessages(snapshot: QuerySnapshot): ChatMessage[] {
-  return snapshot.docs.map((document) => parseSnapshot(chatMessageSchema, document)).reverse();
+  return parseQuerySnapshot(chatMessageSchema, snapshot).reverse();
 }
 
 export async function fetchMessages(connection: FirestoreConnection, range: MessageRange) {

@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { notificationSchema } from '@/domain/schemas/notification';
 import type { DinerNotification } from '@/domain/schemas/notification';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 import type { DeviceNotifications } from '@/types/device-notifications';
 
 import { logBackgroundError } from './errors';
@@ -16,7 +16,7 @@ const RECENT_NOTIFICATION_COUNT = 10;
 const PERMISSION_STORAGE_KEY = 'notification-permission-requested';
 
 function parseNotifications(snapshot: QuerySnapshot): DinerNotification[] {
-  return snapshot.docs.map((document) => parseSnapshot(notificationSchema, document));
+  return parseQuerySnapshot(notificationSchema, snapshot);
 }
 
 /** Keeps the newest of each kind for each order. `notifications` is sorted newest first. */

@@ -17,7 +17,7 @@ import { ACTIVE_ORDER_STATUSES } from '@/domain/order-status';
 import { orderSchema } from '@/domain/schemas/order';
 import type { Order } from '@/domain/schemas/order';
 import { idSchema } from '@/domain/schemas/common';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot, parseSnapshot } from '@/domain/snapshot';
 
 import { getErrorCode } from './errors';
 import type { FirebaseConnection } from './firebase';
@@ -39,7 +39,7 @@ function parseOrder(snapshot: DocumentSnapshot): Order | null {
 }
 
 function parseOrders(snapshot: QuerySnapshot): Order[] {
-  return snapshot.docs.map((document) => parseSnapshot(orderSchema, document));
+  return parseQuerySnapshot(orderSchema, snapshot);
 }
 
 function buildOrdersQuery({ firestore }: FirebaseConnection, uid: string) {

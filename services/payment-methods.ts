@@ -3,7 +3,7 @@ import { collection, getDocsFromServer } from 'firebase/firestore';
 import { isSameCard } from '@/domain/card';
 import { paymentMethodSchema } from '@/domain/schemas/payment-method';
 import type { PaymentMethod } from '@/domain/schemas/payment-method';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 
 import { callFunction } from './call-function';
 import { getErrorCode } from './errors';
@@ -15,9 +15,9 @@ export async function listPaymentMethods(
   uid: string,
 ): Promise<PaymentMethod[]> {
   const snapshot = await getDocsFromServer(collection(firestore, 'users', uid, 'paymentMethods'));
-  return snapshot.docs
-    .map((document) => parseSnapshot(paymentMethodSchema, document))
-    .sort((first, second) => Number(second.isDefault) - Number(first.isDefault));
+  return parseQuerySnapshot(paymentMethodSchema, snapshot).sort(
+    (first, second) => Number(second.isDefault) - Number(first.isDefault),
+  );
 }
 
 /** Returns the `paymentMethodId`, or null when the gateway refuses to attach `gatewayToken`. */

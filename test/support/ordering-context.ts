@@ -2,7 +2,7 @@ import express from 'express';
 
 import type { MenuItem } from '@/domain/schemas/menu';
 import type { Restaurant } from '@/domain/schemas/restaurant';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 import { addCard } from '@/functions/src/cards/card-handlers';
 import type { Dependencies } from '@/functions/src/dependencies';
 import { storedOrderSchema } from '@/functions/src/orders/stored-order';
@@ -63,8 +63,8 @@ export async function createOrderingContext(gatewayTimeoutMs?: number) {
     },
 
     async listOrders() {
-      const { docs } = await firestore.collection('orders').get();
-      return docs.map((snapshot) => parseSnapshot(storedOrderSchema, snapshot));
+      const snapshot = await firestore.collection('orders').get();
+      return parseQuerySnapshot(storedOrderSchema, snapshot);
     },
 
     async listAttempts() {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { centsSchema, idSchema } from '@/domain/schemas/common';
 import { menuCategorySchema } from '@/domain/schemas/menu';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot, parseSnapshot } from '@/domain/snapshot';
 
 const itemPriceUpdateSchema = z.object({
   restaurantId: idSchema,
@@ -39,12 +39,12 @@ async function setItemPrice(firestore: Firestore, change: ItemPriceUpdate): Prom
 export function createCatalogRouter(firestore: Firestore): Router {
   return Router()
     .get('/restaurants', async (_request, response) => {
-      const { docs } = await firestore.collection('restaurants').orderBy('name').get();
-      response.json(docs.map((snapshot) => parseSnapshot(restaurantSchema, snapshot)));
+      const snapshot = await firestore.collection('restaurants').orderBy('name').get();
+      response.json(parseQuerySnapshot(restaurantSchema, snapshot));
     })
     .get('/restaurants/:restaurantId/menu', async ({ params }, response) => {
-      const { docs } = await getMenuQuery(firestore, idSchema.parse(params.restaurantId)).get();
-      response.json(docs.map((snapshot) => parseSnapshot(menuCategorySchema, snapshot)));
+      const snapshot = await getMenuQuery(firestore, idSchema.parse(params.restaurantId)).get();
+      response.json(parseQuerySnapshot(menuCategorySchema, snapshot));
     })
     .post('/prices', async ({ body }, response) => {
       const change = itemPriceUpdateSchema.parse(body);

@@ -5,7 +5,7 @@ import { HttpsError } from 'firebase-functions/https';
 import { isCardExpired } from '@/domain/card';
 import { paymentMethodSchema } from '@/domain/schemas/payment-method';
 import type { PaymentMethod } from '@/domain/schemas/payment-method';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 
 import type { Dependencies } from '../dependencies';
 
@@ -32,7 +32,7 @@ export async function updateSavedCards(
     // query needs no range lock, which the emulator would extend to the cards of every diner.
     transaction.update(profile.ref, { cardListVersion: FieldValue.increment(1) });
     const snapshot = await cardsReference.get();
-    const cards = snapshot.docs.map((card) => parseSnapshot(paymentMethodSchema, card));
+    const cards = parseQuerySnapshot(paymentMethodSchema, snapshot);
     const nextCards = getNextCards(cards);
     const defaultCard = selectDefaultCard(nextCards, getNow());
 

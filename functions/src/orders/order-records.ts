@@ -5,7 +5,7 @@ import { menuCategorySchema } from '@/domain/schemas/menu';
 import type { PlaceOrderRequest } from '@/domain/schemas/order-request';
 import { paymentMethodSchema } from '@/domain/schemas/payment-method';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 
 import { parseOptionalSnapshot } from '../optional-snapshot';
 
@@ -31,7 +31,7 @@ export async function readOrderRecords(
 
   return {
     restaurant: parseOptionalSnapshot(restaurantSchema, restaurant),
-    menu: menu.docs.map((category) => parseSnapshot(menuCategorySchema, category)),
+    menu: parseQuerySnapshot(menuCategorySchema, menu),
     deliveryAddress: parseOptionalSnapshot(deliveryAddressSchema, address),
     card: parseOptionalSnapshot(paymentMethodSchema, card),
   };

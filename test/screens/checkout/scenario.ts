@@ -5,7 +5,7 @@ import type { FulfillmentMode } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import { orderSchema } from '@/domain/schemas/order';
 import type { Restaurant } from '@/domain/schemas/restaurant';
-import { parseSnapshot } from '@/domain/snapshot';
+import { parseQuerySnapshot } from '@/domain/snapshot';
 import { loadCartStore } from '@/services/cart-store';
 import { startFakeRestaurant } from '@/test/fakes/fake-restaurant';
 import type { FakeRestaurant } from '@/test/fakes/fake-restaurant';
@@ -87,7 +87,7 @@ export async function createScenario(options: ScenarioOptions = {}) {
 
   async function listOrders() {
     const snapshot = await firestore.collection('orders').where('userId', '==', account.id).get();
-    return snapshot.docs.map((document) => parseSnapshot(orderSchema, document));
+    return parseQuerySnapshot(orderSchema, snapshot);
   }
 
   /** Returns the amounts of the diner's approved charges in the gateway's ledger. */
