@@ -5,7 +5,7 @@ import { useSession } from '@/contexts/session-context';
 import { deleteAccount, endSession, hasPassword, savePassword } from '@/services/account';
 import { getDinerQueryKey } from '@/services/query-client';
 
-const getHasPasswordQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'has-password');
+const getHasPasswordQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'hasPassword');
 
 export function useRefreshAccount(): () => Promise<void> {
   const { uid } = useSession();

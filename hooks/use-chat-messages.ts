@@ -8,7 +8,8 @@ import type { Order } from '@/domain/schemas/order';
 import { fetchMessages, subscribeToMessages } from '@/services/chat';
 import { getDinerQueryKey } from '@/services/query-client';
 
-const getMessagesKey = (uid: string, orderId: string) => getDinerQueryKey(uid, 'chat', orderId);
+const getMessagesQueryKey = (uid: string, orderId: string) =>
+  getDinerQueryKey(uid, 'chat', orderId);
 
 function createHistory(messages: ChatMessage[], maxCount: number) {
   return { messages, maxCount, hasEarlierMessages: messages.length === maxCount };
@@ -22,7 +23,7 @@ export function useChatMessages({ id: orderId, userId }: Order) {
   const [isInterrupted, setIsInterrupted] = useState(false);
 
   const { data, isLoading, isError } = useQuery({
-    queryKey: getMessagesKey(userId, orderId),
+    queryKey: getMessagesQueryKey(userId, orderId),
     queryFn: async () =>
       createHistory(await fetchMessages(connection, { orderId, maxCount }), maxCount),
     // The listener updates the data. The first fetch only reports an unreachable server.
@@ -34,7 +35,7 @@ export function useChatMessages({ id: orderId, userId }: Order) {
     return subscribeToMessages(connection, range, {
       onData(messages) {
         queryClient.setQueryData(
-          getMessagesKey(userId, orderId),
+          getMessagesQueryKey(userId, orderId),
           createHistory(messages, maxCount),
         );
         setIsInterrupted(false);

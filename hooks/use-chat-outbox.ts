@@ -17,7 +17,7 @@ import { getDinerQueryKey } from '@/services/query-client';
 export function useChatOutbox({ id: orderId, userId }: Order, deliveredMessages: ChatMessage[]) {
   const { connection } = useDependencies();
   const queryClient = useQueryClient();
-  const queryKey = getDinerQueryKey(userId, 'chat-outbox', orderId);
+  const queryKey = getDinerQueryKey(userId, 'chatOutbox', orderId);
   const { data: messages = [] } = useQuery({
     queryKey,
     queryFn: () => readOutbox(userId, orderId),

@@ -12,7 +12,7 @@ import { useIsOnline } from './use-is-online';
 import { useMenu } from './use-menu';
 import { useRestaurant } from './use-restaurants';
 
-interface CheckoutBlocker {
+interface CartBlocker {
   reason: 'offline' | 'restaurant_not_found' | 'line_changed' | 'below_minimum';
   message: string;
 }
@@ -24,7 +24,7 @@ export interface CheckedCart extends Cart {
   totals: Totals;
   /** The totals at the prices, tax rate and fee that the diner last accepted. */
   acceptedTotals: Totals;
-  blocker: CheckoutBlocker | undefined;
+  blocker: CartBlocker | undefined;
   /** Refetches the restaurant and its menu. It never rejects. */
   refresh: () => Promise<void>;
 }
@@ -41,7 +41,7 @@ export function useCheckedCart(cart: Cart): CheckedCart {
   const currentCart = { ...cart, restaurant, lines, mode };
   const totals = calculateCartTotals(currentCart);
 
-  function findBlocker(): CheckoutBlocker | undefined {
+  function findBlocker(): CartBlocker | undefined {
     if (!isOnline) return { reason: 'offline', message: 'Reconnect to check out' };
     if (restaurantQuery.data === null) {
       return {
@@ -89,10 +89,7 @@ function calculateCartTotals({ restaurant, lines, tip, mode }: Cart): Totals {
   return calculateTotals({ lines, taxRate, tip, mode, deliveryFeeCents });
 }
 
-function findMinimumBlocker(
-  subtotalCents: number,
-  minOrderCents: number,
-): CheckoutBlocker | undefined {
+function findMinimumBlocker(subtotalCents: number, minOrderCents: number): CartBlocker | undefined {
   const shortfallCents = getMinimumShortfallCents(subtotalCents, minOrderCents);
   if (shortfallCents === 0) return undefined;
   return {

@@ -5,12 +5,12 @@ import { fetchMenu } from '@/services/catalog';
 import { readSavedMenu, saveMenu } from '@/services/catalog-storage';
 import type { FirebaseConnection } from '@/services/firebase';
 
-import { getRestaurantQuery } from './use-restaurants';
+import { getRestaurantQueryOptions } from './use-restaurants';
 import { useSavedQuery } from './use-saved-query';
 
 const BYPASS_CACHE = { staleTime: 0, networkMode: 'always' } as const;
 
-function getMenuQuery(connection: FirebaseConnection, restaurantId: string) {
+function getMenuQueryOptions(connection: FirebaseConnection, restaurantId: string) {
   return queryOptions({
     queryKey: ['menu', restaurantId],
     queryFn: async () => {
@@ -24,7 +24,9 @@ function getMenuQuery(connection: FirebaseConnection, restaurantId: string) {
 /** Offline, `data` is the saved menu. For a menu never visited it is undefined, with `isPaused`. */
 export function useMenu(restaurantId: string) {
   const { connection } = useDependencies();
-  return useSavedQuery(getMenuQuery(connection, restaurantId), () => readSavedMenu(restaurantId));
+  return useSavedQuery(getMenuQueryOptions(connection, restaurantId), () =>
+    readSavedMenu(restaurantId),
+  );
 }
 
 /**
@@ -40,8 +42,11 @@ export function useFetchCurrentMenu() {
       throw new Error(`Cannot fetch the menu of restaurant ${restaurantId} while offline`);
     }
     const [restaurant, menu] = await Promise.all([
-      queryClient.fetchQuery({ ...getRestaurantQuery(connection, restaurantId), ...BYPASS_CACHE }),
-      queryClient.fetchQuery({ ...getMenuQuery(connection, restaurantId), ...BYPASS_CACHE }),
+      queryClient.fetchQuery({
+        ...getRestaurantQueryOptions(connection, restaurantId),
+        ...BYPASS_CACHE,
+      }),
+      queryClient.fetchQuery({ ...getMenuQueryOptions(connection, restaurantId), ...BYPASS_CACHE }),
     ]);
     return { restaurant, menu };
   };

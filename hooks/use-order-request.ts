@@ -31,7 +31,7 @@ const MAX_RESOLVE_DELAY_MS = 8_000;
  * The data is the request whose outcome is unknown, or null. Storage is read once per session, so
  * a request that is still in flight is not resolved.
  */
-function getUnknownRequestQuery(uid: string | null) {
+function getUnknownRequestQueryOptions(uid: string | null) {
   return queryOptions({
     queryKey: getDinerQueryKey(uid, 'unknownOrderRequest'),
     queryFn: uid ? () => readStoredRequest(uid) : skipToken,
@@ -63,7 +63,7 @@ export function usePlaceOrder(uid: string) {
   const { connection } = useDependencies();
   const queryClient = useQueryClient();
   const openPlacedOrder = useOpenPlacedOrder();
-  const unknownRequestQuery = getUnknownRequestQuery(uid);
+  const unknownRequestQuery = getUnknownRequestQueryOptions(uid);
   const { data: unknownRequest } = useQuery(unknownRequestQuery);
 
   const mutation = useMutation({
@@ -106,7 +106,7 @@ export function useOrderRequestRecovery(): void {
   const { showToast } = useToast();
   const queryClient = useQueryClient();
   const openPlacedOrder = useOpenPlacedOrder();
-  const unknownRequestQuery = getUnknownRequestQuery(uid);
+  const unknownRequestQuery = getUnknownRequestQueryOptions(uid);
   const { data: request } = useQuery(unknownRequestQuery);
   const clientRequestId = request?.clientRequestId;
 

@@ -21,18 +21,19 @@ import { getDinerQueryKey } from '@/services/query-client';
 
 import { useSavedQuery } from './use-saved-query';
 
-const getOrderKey = (uid: string | null, orderId = '') => getDinerQueryKey(uid, 'order', orderId);
-const getActiveOrdersKey = (uid: string | null) => getDinerQueryKey(uid, 'active-orders');
-const getHistoryKey = (uid: string | null) => getDinerQueryKey(uid, 'order-history');
+const getOrderQueryKey = (uid: string | null, orderId = '') =>
+  getDinerQueryKey(uid, 'order', orderId);
+const getActiveOrdersQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'activeOrders');
+const getHistoryQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'orderHistory');
 
 /** Returns the orders with an active status, newest first. `useActiveOrdersSync` keeps it live. */
 export function useActiveOrders() {
   const { connection } = useDependencies();
   const { uid } = useSession();
 
-  return useSavedQuery<Order[], ReturnType<typeof getActiveOrdersKey>>(
+  return useSavedQuery<Order[], ReturnType<typeof getActiveOrdersQueryKey>>(
     {
-      queryKey: getActiveOrdersKey(uid),
+      queryKey: getActiveOrdersQueryKey(uid),
       queryFn: uid ? () => fetchActiveOrders(connection, uid) : skipToken,
     },
     async () => (uid ? readSavedActiveOrders(uid) : undefined),
@@ -54,15 +55,16 @@ export function useActiveOrdersSync(): void {
 
     return subscribeToActiveOrders(connection, uid, {
       onData(orders) {
-        queryClient.setQueryData(getActiveOrdersKey(uid), orders);
-        orders.forEach((order) => queryClient.setQueryData(getOrderKey(uid, order.id), order));
+        queryClient.setQueryData(getActiveOrdersQueryKey(uid), orders);
+        orders.forEach((order) => queryClient.setQueryData(getOrderQueryKey(uid, order.id), order));
         saveActiveOrders(uid, orders).catch(logBackgroundError);
 
         const ids = orders.map((order) => order.id).join();
         const hasChanged = previousIds !== undefined && ids !== previousIds;
-        const hasHistoryFailed = queryClient.getQueryState(getHistoryKey(uid))?.status === 'error';
+        const hasHistoryFailed =
+          queryClient.getQueryState(getHistoryQueryKey(uid))?.status === 'error';
         if (hasChanged || hasHistoryFailed) {
-          void queryClient.invalidateQueries({ queryKey: getHistoryKey(uid) });
+          void queryClient.invalidateQueries({ queryKey: getHistoryQueryKey(uid) });
         }
         previousIds = ids;
       },
@@ -78,12 +80,14 @@ export function useOrderHistory() {
 
   async function loadPage(dinerUid: string, cursor: OrderPage['nextCursor']) {
     const page = await fetchOrderPage(connection, dinerUid, cursor);
-    page.orders.forEach((order) => queryClient.setQueryData(getOrderKey(uid, order.id), order));
+    page.orders.forEach((order) =>
+      queryClient.setQueryData(getOrderQueryKey(uid, order.id), order),
+    );
     return page;
   }
 
   return useInfiniteQuery({
-    queryKey: getHistoryKey(uid),
+    queryKey: getHistoryQueryKey(uid),
     queryFn: uid ? ({ pageParam }) => loadPage(uid, pageParam) : skipToken,
     initialPageParam: undefined as OrderPage['nextCursor'],
     getNextPageParam: (page: OrderPage) => page.nextCursor,
@@ -98,9 +102,9 @@ export function useOrder(orderId: string | undefined) {
   const { connection } = useDependencies();
   const { uid } = useSession();
 
-  return useSavedQuery<Order | null, ReturnType<typeof getOrderKey>>(
+  return useSavedQuery<Order | null, ReturnType<typeof getOrderQueryKey>>(
     {
-      queryKey: getOrderKey(uid, orderId),
+      queryKey: getOrderQueryKey(uid, orderId),
       queryFn: uid && orderId ? () => fetchOrder(connection, orderId) : skipToken,
     },
     async () => {
@@ -128,9 +132,10 @@ export function useOrderSync({ id, userId }: Order): { isInterrupted: boolean } 
     () =>
       subscribeToOrder(connection, id, {
         onData(order) {
-          queryClient.setQueryData(getOrderKey(userId, id), order);
-          queryClient.setQueryData<InfiniteData<OrderPage>>(getHistoryKey(userId), (history) =>
-            history && order ? replaceOrder(history, order) : undefined,
+          queryClient.setQueryData(getOrderQueryKey(userId, id), order);
+          queryClient.setQueryData<InfiniteData<OrderPage>>(
+            getHistoryQueryKey(userId),
+            (history) => (history && order ? replaceOrder(history, order) : undefined),
           );
           setIsInterrupted(false);
         },

@@ -6,7 +6,7 @@ import { useSession } from '@/contexts/session-context';
 import type { RawCard } from '@/domain/card';
 import { callFunction } from '@/services/call-function';
 import { logBackgroundError } from '@/services/errors';
-import { addCard, listPaymentMethods, removeDuplicateCards } from '@/services/payment-methods';
+import { addCard, fetchPaymentMethods, removeDuplicateCards } from '@/services/payment-methods';
 import { getDinerQueryKey } from '@/services/query-client';
 
 const getCardsQueryKey = (uid: string | null) => getDinerQueryKey(uid, 'paymentMethods');
@@ -16,7 +16,7 @@ export function usePaymentMethods() {
   const { uid } = useSession();
   return useQuery({
     queryKey: getCardsQueryKey(uid),
-    queryFn: uid ? () => listPaymentMethods(connection, uid) : skipToken,
+    queryFn: uid ? () => fetchPaymentMethods(connection, uid) : skipToken,
   });
 }
 

@@ -51,7 +51,7 @@ function findListedRestaurant(queryClient: QueryClient, restaurantId: string) {
     .find(({ restaurant }) => restaurant);
 }
 
-export function getRestaurantQuery(connection: FirebaseConnection, restaurantId: string) {
+export function getRestaurantQueryOptions(connection: FirebaseConnection, restaurantId: string) {
   return queryOptions({
     queryKey: ['restaurant', restaurantId],
     queryFn: () => fetchRestaurant(connection, restaurantId),
@@ -64,7 +64,7 @@ export function useRestaurant(restaurantId: string) {
   const queryClient = useQueryClient();
   const query = useSavedQuery(
     {
-      ...getRestaurantQuery(connection, restaurantId),
+      ...getRestaurantQueryOptions(connection, restaurantId),
       initialData: () => findListedRestaurant(queryClient, restaurantId)?.restaurant,
       initialDataUpdatedAt: () => findListedRestaurant(queryClient, restaurantId)?.updatedAt,
     },

@@ -7,7 +7,7 @@ import { requestSignInCode, signInWithCode, signInWithPassword } from '@/service
 
 import { getProfileQueryKey } from './use-profile';
 
-const SIGN_IN_MUTATION_KEY = ['sign-in'];
+const SIGN_IN_MUTATION_KEY = ['signIn'];
 
 export function useRequestSignInCode() {
   const { connection } = useDependencies();

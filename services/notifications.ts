@@ -20,7 +20,7 @@ function parseNotifications(snapshot: QuerySnapshot): DinerNotification[] {
 }
 
 /** Keeps the newest of each kind for each order. `notifications` is sorted newest first. */
-function dropSuperseded(notifications: DinerNotification[]): DinerNotification[] {
+function omitSupersededNotifications(notifications: DinerNotification[]): DinerNotification[] {
   return notifications.filter(
     ({ kind, orderId }, index) =>
       index ===
@@ -45,13 +45,13 @@ export function subscribeToNewNotifications(
   );
   let seenIdsPromise = readStoredValue(storageKey, z.array(z.string()));
 
-  async function reportUnseen(notifications: DinerNotification[]) {
+  async function reportUnseenNotifications(notifications: DinerNotification[]) {
     const ids = notifications.map(({ id }) => id);
     const previousIdsPromise = seenIdsPromise;
     seenIdsPromise = previousIdsPromise.then(() => ids);
 
     const seenIds = (await previousIdsPromise) ?? ids;
-    dropSuperseded(notifications)
+    omitSupersededNotifications(notifications)
       .filter(({ id }) => !seenIds.includes(id))
       .forEach(onNotification);
     await writeStoredValue(storageKey, ids);
@@ -60,7 +60,10 @@ export function subscribeToNewNotifications(
   return listenWithRetry(
     (options, observer) => onSnapshot(recentQuery, options, observer),
     parseNotifications,
-    { onData: (notifications) => void reportUnseen(notifications).catch(logBackgroundError) },
+    {
+      onData: (notifications) =>
+        void reportUnseenNotifications(notifications).catch(logBackgroundError),
+    },
   );
 }
 

@@ -10,7 +10,7 @@ import { getErrorCode } from './errors';
 import type { FirebaseConnection } from './firebase';
 
 /** Returns the diner's cards, with the default first. */
-export async function listPaymentMethods(
+export async function fetchPaymentMethods(
   { firestore }: FirebaseConnection,
   uid: string,
 ): Promise<PaymentMethod[]> {
@@ -39,7 +39,7 @@ export async function removeDuplicateCards(
   uid: string,
   paymentMethodId: string,
 ): Promise<void> {
-  const cards = await listPaymentMethods(connection, uid);
+  const cards = await fetchPaymentMethods(connection, uid);
   const newCard = cards.find(({ id }) => id === paymentMethodId);
   if (!newCard) return;
 

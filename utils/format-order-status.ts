@@ -73,7 +73,7 @@ function describeEstimate(order: Order, now: Date, lateHeadline: string) {
     return { overline: `Expected at ${time}`, headline: lateHeadline, summary: lateHeadline };
   }
 
-  const estimate = { headline: time, countdown: formatCountdown(estReadyAt, now) };
+  const estimate = { headline: time, countdown: formatRemainingTime(estReadyAt, now) };
   if (mode === 'delivery') {
     const overline = 'Leaves the kitchen about';
     return { ...estimate, overline, summary: `${overline} ${time}` };
@@ -86,7 +86,7 @@ function describeEstimate(order: Order, now: Date, lateHeadline: string) {
 const getEpochMinute = (date: Date) => Math.floor(date.getTime() / millisecondsInMinute);
 
 /** Counts clock minutes, so that the result agrees with the two times as they are displayed. */
-function formatCountdown(date: Date, now: Date): string {
+function formatRemainingTime(date: Date, now: Date): string {
   const totalMinutes = getEpochMinute(date) - getEpochMinute(now);
   if (totalMinutes <= 0) return 'any minute';
 

@@ -34,7 +34,7 @@ export function CardSheet({ card, now, onClose }: CardSheetProps) {
     onClose();
   }
 
-  function makeDefault() {
+  function setDefaultCard() {
     defaultChange.mutate(card.id, { onSuccess: () => closeWithToast('Default card changed') });
   }
 
@@ -76,7 +76,7 @@ export function CardSheet({ card, now, onClose }: CardSheetProps) {
               icon={checkCircleIcon}
               isLoading={defaultChange.isPending}
               isDisabled={!isOnline}
-              onPress={makeDefault}
+              onPress={setDefaultCard}
             />
           )}
           <Button

@@ -17,13 +17,13 @@ export function ReplaceCartSheet({ restaurantName, ...sheetProps }: ReplaceCartS
   const cart = useCart();
   if (!cart) return null;
 
-  const itemCount = formatCount(countItems(cart.lines), 'item');
+  const itemCountText = formatCount(countItems(cart.lines), 'item');
   return (
     <ConfirmSheet
       {...sheetProps}
       icon={shoppingIcon}
       title="Replace your cart?"
-      message={`Your cart has ${itemCount} from ${cart.restaurant.name}. Ordering from ${restaurantName} will empty it.`}
+      message={`Your cart has ${itemCountText} from ${cart.restaurant.name}. Ordering from ${restaurantName} will empty it.`}
       confirmLabel="Replace cart"
       cancelLabel="Keep my cart"
     />

@@ -34,7 +34,7 @@ export function LocationSheet({ initialFailure, onClose }: LocationSheetProps) {
     onClose();
   }
 
-  function selectPlace({ city, state, zip, lat, lng }: GeocodeMatch) {
+  function selectGeocodeMatch({ city, state, zip, lat, lng }: GeocodeMatch) {
     selectLocation({ source: 'address', label: `${city}, ${state} ${zip}`, lat, lng });
   }
 
@@ -46,7 +46,10 @@ export function LocationSheet({ initialFailure, onClose }: LocationSheetProps) {
   return (
     <Sheet isOpen title="Set your location" onClose={onClose}>
       {failure && !isLocating && <PositionFailureBanner failure={failure} />}
-      <AddressSearch autoFocus={!currentLocation && !initialFailure} onSelect={selectPlace} />
+      <AddressSearch
+        autoFocus={!currentLocation && !initialFailure}
+        onSelect={selectGeocodeMatch}
+      />
       <View>
         <ListRow
           icon={crosshairsIcon}
@@ -60,7 +63,11 @@ export function LocationSheet({ initialFailure, onClose }: LocationSheetProps) {
           onPress={requestPosition}
         />
         {addresses?.map((address) => (
-          <AddressRow key={address.id} address={address} onPress={() => selectPlace(address)} />
+          <AddressRow
+            key={address.id}
+            address={address}
+            onPress={() => selectGeocodeMatch(address)}
+          />
         ))}
       </View>
       <Text variant="caption" color="textSecondary">

@@ -23,7 +23,7 @@ const backend = connectAdmin(DEV_PROJECT_ID);
 afterAll(backend.disconnect);
 
 /** Opens Discover as a guest who has an account with a card. The test controls the kitchen. */
-async function startVisit() {
+async function openDiscoverAsGuest() {
   const account = await createAccount(backend);
   await saveTestCard(backend.firestore, account.id);
   await devConsole.setAutoAdvance({ userId: account.id, isEnabled: false });
@@ -44,7 +44,7 @@ function waitForStep(page: Page, label: string) {
 }
 
 test('takes a guest from a ZIP code to a completed pickup order', async () => {
-  const { account, page, consoleErrors } = await startVisit();
+  const { account, page, consoleErrors } = await openDiscoverAsGuest();
 
   await addDish(page, 'Basil & Lime', 'Green Curry', 'Shrimp');
   await pressButton(page, 'Checkout, $20.44');
@@ -70,7 +70,7 @@ test('takes a guest from a ZIP code to a completed pickup order', async () => {
 });
 
 test('orders a dish with one required option in 6 taps from Discover', async () => {
-  const { account, page, consoleErrors } = await startVisit();
+  const { account, page, consoleErrors } = await openDiscoverAsGuest();
   await page.getByRole('tab', { name: 'Account' }).click();
   await pressButton(page, 'Sign in or sign up');
   await signInWithPassword(page, account);
@@ -87,7 +87,7 @@ test('orders a dish with one required option in 6 taps from Discover', async () 
 });
 
 test('takes a curbside order through the arrival to completed', async () => {
-  const { account, page, consoleErrors } = await startVisit();
+  const { account, page, consoleErrors } = await openDiscoverAsGuest();
   await addDish(page, 'Basil & Lime', 'Green Curry', 'Tofu');
   await pressButton(page, /^Checkout/);
   await signInWithPassword(page, account);
@@ -108,7 +108,7 @@ test('takes a curbside order through the arrival to completed', async () => {
 });
 
 test('takes a delivery order with a new address to completed', async () => {
-  const { account, page, consoleErrors } = await startVisit();
+  const { account, page, consoleErrors } = await openDiscoverAsGuest();
   await addDish(page, 'Ember Street Pizza', 'Margherita Pizza', '12 inch');
   await pressButton(page, /^Checkout/);
   await signInWithPassword(page, account);

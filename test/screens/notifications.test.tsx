@@ -122,7 +122,7 @@ describe('the reminder', () => {
     );
   });
 
-  test('goes when the order is cancelled', async () => {
+  test('is removed when the order is cancelled', async () => {
     const { recorder, order } = await startAppWithReminder();
 
     await updateOrder(order, { status: 'cancelled' });
@@ -130,7 +130,7 @@ describe('the reminder', () => {
     await waitFor(() => expect(recorder.reminders).toEqual([]));
   });
 
-  test('goes when the diner signs out', async () => {
+  test('is removed when the diner signs out', async () => {
     const { recorder, connection } = await startAppWithReminder();
 
     await signOut(connection.auth);

@@ -33,7 +33,7 @@ async function startPayment(scenario: Scenario) {
   await waitUntil(async () => (await scenario.listOrders()).length > 0);
 }
 
-async function killAppWhilePaying(scenario: Scenario) {
+async function terminateAppWhilePaying(scenario: Scenario) {
   await startPayment(scenario);
   await closeApp();
 }
@@ -151,7 +151,7 @@ test('frees the cart for one new order when the request never arrived', async ()
 describe('a restart after the app was killed while paying', () => {
   test('opens the order and empties the cart, although the restaurant has closed', async () => {
     const scenario = await createScenario();
-    await killAppWhilePaying(scenario);
+    await terminateAppWhilePaying(scenario);
     await scenario.updateRestaurant({ hours: [] });
 
     await renderApp();
@@ -162,7 +162,7 @@ describe('a restart after the app was killed while paying', () => {
   });
 
   test('reports a decline and keeps the cart', async () => {
-    await killAppWhilePaying(
+    await terminateAppWhilePaying(
       await createScenario({ cards: [{ cardNumber: DECLINED_CARD_NUMBER }] }),
     );
 
@@ -173,7 +173,7 @@ describe('a restart after the app was killed while paying', () => {
   });
 
   test('keeps a cart that was started after the order', async () => {
-    await killAppWhilePaying(await createScenario());
+    await terminateAppWhilePaying(await createScenario());
     const lines = [buildCartLine()];
     (await loadCartStore()).actions.replaceCart(buildRestaurant(), lines, 'pickup');
 
