@@ -1,7 +1,7 @@
 import { runScheduledFunctions } from '@/dev/backend/scheduled-tasks';
 import { getWebhookSecret } from '@/test/fakes/fake-restaurant';
 import { buildMenuCategory, buildMenuItem, buildRestaurant } from '@/test/support/catalog-builders';
-import { writeRestaurant } from '@/test/support/catalog-writer';
+import { writeRestaurant, writeWebhook } from '@/test/support/catalog-writer';
 import { DEV_URLS, devConsole } from '@/test/support/dev-servers';
 import { waitUntil } from '@/test/support/wait-until';
 
@@ -14,9 +14,10 @@ async function createRestaurant() {
   const restaurant = buildRestaurant({ lat: -45, lng: 170 });
   const item = buildMenuItem();
   await writeRestaurant(firestore, restaurant, [buildMenuCategory({ items: [item] })]);
-  await firestore
-    .doc(`restaurantWebhooks/${restaurant.id}`)
-    .set({ url: DEV_URLS.console, secret: getWebhookSecret(restaurant.id) });
+  await writeWebhook(firestore, restaurant.id, {
+    url: DEV_URLS.console,
+    secret: getWebhookSecret(restaurant.id),
+  });
   return { restaurantId: restaurant.id, itemId: item.id };
 }
 

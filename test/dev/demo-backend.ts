@@ -3,21 +3,16 @@ import { findByName } from '@/dev/demo/find-by-name';
 import { createDevFunctionDependencies } from '@/dev/functions/dependencies';
 import type { AutoAdvanceRequest } from '@/dev/kitchen/auto-advance';
 import { getPorts } from '@/dev/ports';
-import type { Order, OrderStatus } from '@/domain/schemas/order';
+import type { OrderStatus } from '@/domain/schemas/order';
 import { placeOrder } from '@/functions/src/orders/place-order';
 import { buildCallerRequest, createAccount } from '@/test/support/accounts';
 import { buildCartLine } from '@/test/support/catalog-builders';
-import { DEV_URLS, devConsole } from '@/test/support/dev-servers';
+import { DEV_URLS, devConsole, waitForKitchenOrder } from '@/test/support/dev-servers';
 import { buildOrderRequest } from '@/test/support/order-builders';
-import { waitUntil } from '@/test/support/wait-until';
 
 export const dependencies = createDevFunctionDependencies(getPorts());
 
 afterAll(() => dependencies.firestore.terminate());
-
-function waitForKitchenOrder(isMatch: (order: Order) => boolean) {
-  return waitUntil(async () => (await devConsole.listKitchenOrders()).find(isMatch));
-}
 
 export function waitForStatus(orderId: string, status: OrderStatus) {
   return waitForKitchenOrder((order) => order.id === orderId && order.status === status);

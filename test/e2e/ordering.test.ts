@@ -1,11 +1,9 @@
 import type { Page } from 'playwright-core';
 
-import { DEV_PROJECT_ID } from '@/dev/ports';
+import { backend } from '@/test/screens/support/backend';
 import { createAccount } from '@/test/support/accounts';
-import { connectAdmin } from '@/test/support/admin-connection';
-import { devConsole } from '@/test/support/dev-servers';
+import { devConsole, waitForKitchenOrder } from '@/test/support/dev-servers';
 import { saveTestCard } from '@/test/support/saved-cards';
-import { waitUntil } from '@/test/support/wait-until';
 
 import { openApp } from './support/open-app';
 import {
@@ -18,10 +16,6 @@ import {
   startTapCounter,
 } from './support/steps';
 
-const backend = connectAdmin(DEV_PROJECT_ID);
-
-afterAll(backend.disconnect);
-
 /** Opens Discover as a guest who has an account with a card. The test controls the kitchen. */
 async function openDiscoverAsGuest() {
   const account = await createAccount(backend);
@@ -32,10 +26,8 @@ async function openDiscoverAsGuest() {
   return { account, page, consoleErrors };
 }
 
-function waitForKitchenOrder(uid: string) {
-  return waitUntil(async () =>
-    (await devConsole.listKitchenOrders()).find(({ userId }) => userId === uid),
-  );
+function waitForDinerOrder(uid: string) {
+  return waitForKitchenOrder(({ userId }) => userId === uid);
 }
 
 /** A timeline step has a time once it is reached. */
@@ -53,7 +45,7 @@ test('takes a guest from a ZIP code to a completed pickup order', async () => {
   await pressButton(page, 'Place order, $23.25');
   await waitForStep(page, 'Placed');
 
-  const { id: orderId } = await waitForKitchenOrder(account.id);
+  const { id: orderId } = await waitForDinerOrder(account.id);
   await devConsole.sendStatus({ orderId, status: 'accepted' });
   await waitForStep(page, 'Accepted');
   await devConsole.sendStatus({ orderId, status: 'ready' });
@@ -95,7 +87,7 @@ test('takes a curbside order through the arrival to completed', async () => {
   await selectRadio(page, /^Curbside/);
   await fillFields(page, { Make: 'Subaru', Color: 'Blue', 'License plate': '482 klm' });
   await pressButton(page, /^Place order/);
-  const { id: orderId, vehicle } = await waitForKitchenOrder(account.id);
+  const { id: orderId, vehicle } = await waitForDinerOrder(account.id);
   await devConsole.sendStatus({ orderId, status: 'accepted' });
   await devConsole.sendStatus({ orderId, status: 'ready' });
   await pressButton(page, 'I’m here');
@@ -122,7 +114,7 @@ test('takes a delivery order with a new address to completed', async () => {
   });
   await pressButton(page, 'Save address');
   await pressButton(page, 'Place order, $20.34');
-  const { id: orderId, deliveryAddress } = await waitForKitchenOrder(account.id);
+  const { id: orderId, deliveryAddress } = await waitForDinerOrder(account.id);
   await devConsole.sendStatus({ orderId, status: 'accepted' });
   await devConsole.sendStatus({ orderId, status: 'out_for_delivery' });
   await waitForStep(page, 'On the way');

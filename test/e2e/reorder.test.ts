@@ -1,9 +1,8 @@
 import { subDays } from 'date-fns/subDays';
 
 import { getDemoId } from '@/dev/demo/demo-id';
-import { DEV_PROJECT_ID } from '@/dev/ports';
+import { backend } from '@/test/screens/support/backend';
 import { createAccount } from '@/test/support/accounts';
-import { connectAdmin } from '@/test/support/admin-connection';
 import { buildCartLine, buildMenuItem, buildRestaurant } from '@/test/support/catalog-builders';
 import { devConsole } from '@/test/support/dev-servers';
 import { buildOrder, writeOrder } from '@/test/support/order-builders';
@@ -17,10 +16,6 @@ import {
   signInWithPassword,
   startTapCounter,
 } from './support/steps';
-
-const backend = connectAdmin(DEV_PROJECT_ID);
-
-afterAll(backend.disconnect);
 
 /** Creates a diner with a card and one completed order of two Chicken Satay. */
 async function createReturningDiner() {

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { APPROVED_CARD_NUMBER } from '@/test/fakes/test-cards';
-import { devConsole } from '@/test/support/dev-servers';
+import { waitForKitchenOrder } from '@/test/support/dev-servers';
 import { waitForSignInCode } from '@/test/support/sign-in-codes';
-import { waitUntil } from '@/test/support/wait-until';
 
 import { openApp } from './support/open-app';
 import { addDish, enterZip, fillFields, pressButton } from './support/steps';
@@ -29,9 +28,7 @@ test('takes a new guest from a full cart to a placed order, with nothing entered
   await pressButton(page, 'Save card');
   await pressButton(page, 'Place order, $10.90');
 
-  const order = await waitUntil(async () =>
-    (await devConsole.listKitchenOrders()).find(({ diner }) => diner.email === email),
-  );
+  const order = await waitForKitchenOrder(({ diner }) => diner.email === email);
   await page.getByText(order.number, { exact: true }).waitFor();
   expect(order).toMatchObject({
     diner: { name: 'Ana Ito' },

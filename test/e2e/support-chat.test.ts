@@ -1,19 +1,14 @@
 import { backend } from '@/test/screens/support/backend';
-import { createAccount } from '@/test/support/accounts';
+import { createDinerWithOrder } from '@/test/screens/support/orders';
 import { listChatTexts } from '@/test/support/chat-messages';
 import { DEV_URLS, devConsole } from '@/test/support/dev-servers';
-import { buildOrder, writeOrder } from '@/test/support/order-builders';
 import { waitUntil } from '@/test/support/wait-until';
 
 import { openApp } from './support/open-app';
 import { fillFields, pressButton, signInWithPassword } from './support/steps';
 
 async function openChat() {
-  const account = await createAccount(backend);
-  const order = await writeOrder(
-    backend.firestore,
-    buildOrder({ userId: account.id, status: 'accepted' }),
-  );
+  const { account, order } = await createDinerWithOrder({ status: 'accepted' });
   const { page, consoleErrors } = await openApp('/help');
   await pressButton(page, /^Asking about an order/);
   await signInWithPassword(page, account);

@@ -3,12 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@/domain/limits';
 import { runOnlineWrite } from '@/services/online-write';
 import type * as OnlineWrite from '@/services/online-write';
-import { createAccount } from '@/test/support/accounts';
 import { listChatTexts, writeChatMessage } from '@/test/support/chat-messages';
-import { buildOrder, writeOrder } from '@/test/support/order-builders';
 
 import { backend } from './support/backend';
 import { pressButton } from './support/controls';
+import { createDinerWithOrder } from './support/orders';
 import { renderApp, setOnline } from './support/render-app';
 
 jest.mock('@/constants/chat', () => ({ MESSAGE_PAGE_SIZE: 3 }));
@@ -26,11 +25,7 @@ beforeEach(
 );
 
 async function createChat() {
-  const account = await createAccount(backend);
-  const order = await writeOrder(
-    backend.firestore,
-    buildOrder({ userId: account.id, status: 'accepted' }),
-  );
+  const { account, order } = await createDinerWithOrder({ status: 'accepted' });
 
   async function openChat() {
     await renderApp({ account, path: `order/${order.id}/chat` });

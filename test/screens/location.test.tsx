@@ -12,6 +12,7 @@ import {
   listCardLabels,
   submitAddress,
 } from './support/discover';
+import { dropRequest, interceptCalls } from './support/network';
 import { renderApp } from './support/render-app';
 
 jest.mock('expo-location');
@@ -123,7 +124,7 @@ describe('typed address', () => {
   });
 
   test('distinguishes a failed lookup from an unknown address', async () => {
-    jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('Network request failed'));
+    interceptCalls('geocodeAddress', dropRequest);
 
     await submitAddress('97201');
 

@@ -16,3 +16,11 @@ export async function writeRestaurant(
   }
   await batch.commit();
 }
+
+export async function writeWebhook(
+  firestore: Firestore,
+  restaurantId: string,
+  webhook: { url: string; secret: string },
+) {
+  await firestore.doc(`restaurantWebhooks/${restaurantId}`).set(webhook);
+}

@@ -14,7 +14,7 @@ import { startServer } from '@/test/fakes/start-server';
 
 import { buildCallerRequest } from './accounts';
 import { buildMenuCategory, buildRestaurant } from './catalog-builders';
-import { writeRestaurant } from './catalog-writer';
+import { writeRestaurant, writeWebhook } from './catalog-writer';
 import { createFunctionContext, type CardOverrides } from './function-context';
 
 /** Serves the two HTTPS handlers in this process. */
@@ -50,7 +50,7 @@ export async function createOrderingContext(gatewayTimeoutMs?: number) {
       const webhook = restaurantServer.getWebhook(restaurant.id);
       await Promise.all([
         writeRestaurant(firestore, restaurant, [buildMenuCategory({ id: 'mains', items })]),
-        firestore.doc(`restaurantWebhooks/${restaurant.id}`).set(webhook),
+        writeWebhook(firestore, restaurant.id, webhook),
       ]);
       return restaurant;
     },

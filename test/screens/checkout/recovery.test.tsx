@@ -2,8 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { signInWithEmailAndPassword, signOut } from 'firebase/auth';
 
-import { loadCartStore } from '@/services/cart-store';
 import { DECLINED_CARD_NUMBER } from '@/test/fakes/test-cards';
+import { readStoredCart, storeCart } from '@/test/screens/support/menu';
 import { buildCartLine, buildRestaurant } from '@/test/support/catalog-builders';
 import { waitUntil } from '@/test/support/wait-until';
 
@@ -22,8 +22,6 @@ import type { Scenario } from './scenario';
 import { findOrderStatus, openCheckout } from './steps';
 
 const UNKNOWN_OUTCOME_TEXT = 'Your order may have gone through.';
-
-const readStoredCart = async () => (await loadCartStore()).getCart();
 
 /** Returns once the server has settled the order, while the app still waits for the response. */
 async function startPayment(scenario: Scenario) {
@@ -175,7 +173,7 @@ describe('a restart after the app was killed while paying', () => {
   test('keeps a cart that was started after the order', async () => {
     await terminateAppWhilePaying(await createScenario());
     const lines = [buildCartLine()];
-    (await loadCartStore()).actions.replaceCart(buildRestaurant(), lines, 'pickup');
+    await storeCart(buildRestaurant(), lines);
 
     await renderApp();
 

@@ -6,9 +6,9 @@ import type { MenuItem } from '@/domain/schemas/menu';
 import { orderSchema } from '@/domain/schemas/order';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { parseQuerySnapshot } from '@/domain/snapshot';
-import { loadCartStore } from '@/services/cart-store';
 import { startFakeRestaurant } from '@/test/fakes/fake-restaurant';
 import type { FakeRestaurant } from '@/test/fakes/fake-restaurant';
+import { storeCart } from '@/test/screens/support/menu';
 import { createAccount } from '@/test/support/accounts';
 import {
   buildCartLine,
@@ -16,7 +16,7 @@ import {
   buildMenuItem,
   buildRestaurant,
 } from '@/test/support/catalog-builders';
-import { writeRestaurant } from '@/test/support/catalog-writer';
+import { writeRestaurant, writeWebhook } from '@/test/support/catalog-writer';
 import { devConsole } from '@/test/support/dev-servers';
 import { saveTestCard } from '@/test/support/saved-cards';
 import type { TestCard } from '@/test/support/saved-cards';
@@ -77,7 +77,7 @@ export async function createScenario(options: ScenarioOptions = {}) {
 
   async function fillCart() {
     const lines = [buildCartLine(item, { qty: 2, note: 'No peanuts' })];
-    (await loadCartStore()).actions.replaceCart(restaurant, lines, mode);
+    await storeCart(restaurant, lines, mode);
   }
 
   function writeAddress(overrides: Partial<Address>) {
@@ -100,9 +100,7 @@ export async function createScenario(options: ScenarioOptions = {}) {
 
   await Promise.all([
     writeRestaurant(firestore, restaurant, [category]),
-    firestore
-      .doc(`restaurantWebhooks/${restaurant.id}`)
-      .set(fakeRestaurant.getWebhook(restaurant.id)),
+    writeWebhook(firestore, restaurant.id, fakeRestaurant.getWebhook(restaurant.id)),
     fillCart(),
     ...cards.map((card) => saveTestCard(firestore, account.id, card)),
     ...addresses.map(writeAddress),

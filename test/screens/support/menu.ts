@@ -42,6 +42,10 @@ export async function storeCart(
   (await loadCartStore()).actions.replaceCart(restaurant, lines, mode);
 }
 
+export async function readStoredCart() {
+  return (await loadCartStore()).getCart();
+}
+
 export async function openRestaurant({ id }: Restaurant) {
   await renderApp({ path: `restaurant/${id}` });
   await screen.findByRole('button', { name: 'Search the menu' });
