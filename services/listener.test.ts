@@ -24,6 +24,7 @@ afterEach(() => jest.useRealTimers());
 
 test('doubles the delay before each new subscription, up to 30 seconds', () => {
   const listener = startListener();
+  listener.emitSnapshot({ fromCache: false });
 
   const delaysMs = Array.from({ length: 7 }, () => {
     const errorTimeMs = jest.now();
@@ -52,6 +53,24 @@ test('ignores a first snapshot from the cache', () => {
   listener.emitSnapshot({ fromCache: true });
 
   expect(listener.onData).not.toHaveBeenCalled();
+  expect(listener.onInterrupt).not.toHaveBeenCalled();
+});
+
+test('reports an interruption when the server sends no snapshot within 10 seconds', () => {
+  const listener = startListener();
+  listener.emitSnapshot({ fromCache: true });
+
+  jest.advanceTimersByTime(10_000);
+
+  expect(listener.onInterrupt).toHaveBeenCalledTimes(1);
+});
+
+test('reports no interruption while a connected listener is idle', () => {
+  const listener = startListener();
+  listener.emitSnapshot({ fromCache: false });
+
+  jest.runOnlyPendingTimers();
+
   expect(listener.onInterrupt).not.toHaveBeenCalled();
 });
 

@@ -2,11 +2,12 @@ import type { FirestoreError, SnapshotMetadata, Unsubscribe } from 'firebase/fir
 
 const INITIAL_RETRY_DELAY_MS = 1_000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const FIRST_SNAPSHOT_TIMEOUT_MS = 10_000;
 
 export interface Listener<Data> {
   /** Receives only data that the server confirmed. */
   onData(data: Data): void;
-  /** Called when the connection drops or the listener fails. The next `onData` ends it. */
+  /** Called when the server is unreachable or the listener fails. The next `onData` ends it. */
   onInterrupt?(): void;
 }
 
@@ -30,6 +31,8 @@ export function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata },
   let retryDelayMs = INITIAL_RETRY_DELAY_MS;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let hasServerData = false;
+  // The SDK reports no error for a listener that starts while the server is unreachable.
+  const firstSnapshotTimer = setTimeout(() => onInterrupt?.(), FIRST_SNAPSHOT_TIMEOUT_MS);
 
   const observer: SnapshotObserver<Snapshot> = {
     next(snapshot) {
@@ -39,6 +42,7 @@ export function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata },
         return;
       }
       hasServerData = true;
+      clearTimeout(firstSnapshotTimer);
       retryDelayMs = INITIAL_RETRY_DELAY_MS;
       onData(parseData(snapshot));
     },
@@ -53,6 +57,7 @@ export function listenWithRetry<Snapshot extends { metadata: SnapshotMetadata },
   let unsubscribe = startListener();
 
   return () => {
+    clearTimeout(firstSnapshotTimer);
     clearTimeout(retryTimer);
     unsubscribe();
   };
