@@ -39,6 +39,15 @@ function hasSameContents(cart: Cart, order: Order): boolean {
   );
 }
 
+/** A vehicle that the device remembers takes precedence, because it is the more recent one. */
+function mergePreferences(
+  preferences: CheckoutPreferences,
+  { addressId, vehicle }: Pick<Order, 'addressId' | 'vehicle'>,
+): CheckoutPreferences {
+  const { make, colour, plate = '' } = vehicle && !preferences.make ? vehicle : preferences;
+  return { make, colour, plate, addressId: addressId ?? preferences.addressId };
+}
+
 /**
  * Copies every line of `order` into the cart and opens Checkout, where the cart check reports what
  * changed on the menu. Replacing a cart with other contents waits for `confirmReplacement`.
@@ -46,7 +55,7 @@ function hasSameContents(cart: Cart, order: Order): boolean {
 export function useReorder(order: Order) {
   const { connection } = useDependencies();
   const cart = useCart();
-  const { replaceCart } = useCartActions();
+  const { replaceCart, setMode } = useCartActions();
   const { showToast } = useToast();
   const navigation = useNavigation();
   const fetchCurrentMenu = useFetchCurrentMenu();
@@ -69,12 +78,13 @@ export function useReorder(order: Order) {
 
   async function checkOut({ restaurant, preferences, mode, addressId, notice }: ReorderPlan) {
     setPendingPlan(undefined);
-    replaceCart(restaurant, order.lines, mode);
-    if (addressId) {
-      await saveCheckoutPreferences(order.userId, { ...preferences, addressId }).catch(
-        logBackgroundError,
-      );
-    }
+    // A cart that already has these lines, as after a failed payment, keeps its slot and tip.
+    if (cart && hasSameContents(cart, order)) setMode(mode);
+    else replaceCart(restaurant, order.lines, mode);
+    await saveCheckoutPreferences(
+      order.userId,
+      mergePreferences(preferences, { addressId, vehicle: order.vehicle }),
+    ).catch(logBackgroundError);
     if (notice) showToast({ message: notice, tone: 'error' });
     playHaptic('impact');
     openCheckout();

@@ -18,6 +18,7 @@ import { buildOrder, TEST_DELIVERY_ADDRESS, writeOrder } from '@/test/support/or
 
 import { backend } from './support/backend';
 import { pressButton } from './support/controls';
+import { SATAY, writeMenu } from './support/menu';
 import { createDinerWithOrder, updateOrder } from './support/orders';
 import { renderApp, setOnline } from './support/render-app';
 
@@ -188,6 +189,37 @@ describe('Reorder', () => {
 
     expect(await screen.findByText('Work')).toBeOnTheScreen();
     expect(screen.queryByText('Home')).not.toBeOnTheScreen();
+  });
+
+  test('keeps the slot and the tip of a cart whose payment failed', async () => {
+    const restaurant = await writeMenu([SATAY]);
+    const lines = [buildCartLine(SATAY)];
+    const scheduledFor = new Date('2027-01-08T21:15:00Z');
+    const tip = { kind: 'custom', amountCents: 500 } as const;
+    const { actions } = await loadCartStore();
+    actions.replaceCart(restaurant, lines, 'pickup');
+    actions.setScheduledFor(scheduledFor);
+    actions.setTip(tip);
+    const { account } = await createDinerWithOrder({ status: 'payment_failed', lines }, restaurant);
+    await renderApp({ account, path: 'orders' });
+
+    await pressButton(REORDER_LABEL);
+
+    await screen.findByRole('heading', { name: 'Checkout' });
+    expect(await readCart()).toMatchObject({ scheduledFor, tip });
+  });
+
+  test('fills in the vehicle of a curbside order from another device', async () => {
+    const restaurant = await writeMenu([SATAY], { curbside: true });
+    const { account } = await createDinerWithOrder(
+      { status: 'completed', mode: 'curbside', lines: [buildCartLine(SATAY)] },
+      restaurant,
+    );
+    await renderApp({ account, path: 'orders' });
+
+    await pressButton(REORDER_LABEL);
+
+    expect(await screen.findByLabelText('Make')).toHaveDisplayValue('Subaru');
   });
 
   test('leaves the cart alone when the restaurant is gone', async () => {
