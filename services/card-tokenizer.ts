@@ -15,9 +15,10 @@ export interface CardTokenizer {
 
 /** Posts a card directly to the gateway, so that no card number reaches a function. */
 export function createCardTokenizer(gatewayUrl: string): CardTokenizer {
+  const baseUrl = gatewayUrl.replace(/\/$/, '');
   return {
     async createToken(card) {
-      const response = await fetch(`${gatewayUrl}/tokens`, {
+      const response = await fetch(`${baseUrl}/tokens`, {
         method: 'POST',
         headers: { 'Content-Type': 'application/json' },
         body: JSON.stringify(card),
