@@ -6,16 +6,22 @@ import { loadCartStore } from '@/services/cart-store';
 import type { Cart, CartStore } from '@/services/cart-store';
 
 import { useRequiredContext } from './required-context';
+import { useSession } from './session-context';
 
 const CartContext = createContext<CartStore | null>(null);
 
 /** Renders `children` once the stored cart is read, so that no change can precede the read. */
 export function CartProvider({ children }: PropsWithChildren) {
+  const { status, uid } = useSession();
   const [store, setStore] = useState<CartStore | null>(null);
 
   useEffect(() => {
     void loadCartStore().then(setStore);
   }, []);
+
+  useEffect(() => {
+    if (status !== 'restoring') store?.actions.setDinerUid(uid);
+  }, [status, store, uid]);
 
   return store && <CartContext value={store}>{children}</CartContext>;
 }

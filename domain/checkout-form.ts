@@ -21,8 +21,6 @@ export interface CheckoutValues extends VehicleInput {
   hasTime: boolean;
   /** Null until the diner chooses an address. */
   addressId: string | null;
-  /** A card's id or `GOOGLE_PAY_ID`. Null until the diner chooses. */
-  paymentId: string | null;
 }
 
 /** The form's values, resolved against the diner's addresses and cards. */
@@ -83,15 +81,15 @@ export function selectAddress(
 }
 
 /**
- * Returns the choice `paymentId`, and never a substitute for it. Before the diner chooses, returns
- * the first unexpired of `cards`, or else Google Pay.
+ * Returns the choice `paymentId`, and never another card. Before the diner chooses, returns the
+ * first unexpired of `cards`, or else Google Pay. With no cards, Google Pay is the only candidate.
  */
 export function selectPayment(
   { cards, isGooglePayAvailable }: { cards: PaymentMethod[]; isGooglePayAvailable: boolean },
-  paymentId: string | null,
+  paymentId: string | undefined,
   now: Date,
 ): PaymentChoice | undefined {
-  const isCandidate = (id: string) => paymentId === null || paymentId === id;
+  const isCandidate = (id: string) => !paymentId || cards.length === 0 || paymentId === id;
   const card = cards.find((saved) => isCandidate(saved.id) && !isCardExpired(saved, now));
   if (card) return { method: 'card', card };
   return isGooglePayAvailable && isCandidate(GOOGLE_PAY_ID) ? { method: 'google_pay' } : undefined;

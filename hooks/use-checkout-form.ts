@@ -46,7 +46,7 @@ export function useCheckoutForm(
   { uid, storedCart, preferences }: CheckoutOptions,
   restaurant: Restaurant,
 ) {
-  const { mode, scheduledFor } = storedCart;
+  const { mode, scheduledFor, paymentId } = storedCart;
   const { setScheduledFor } = useCartActions();
   const now = useNow();
   const addressesQuery = useAddresses();
@@ -56,7 +56,6 @@ export function useCheckoutForm(
     initialValues: {
       ...preferences,
       hasTime: scheduledFor !== undefined || isAsapAvailable(restaurant, now),
-      paymentId: null,
     },
     validate: (values) => (mode === 'curbside' ? validateVehicle(values) : {}),
     // `submitOrder` sends the order, because it also needs the pressed button's quote and payment.
@@ -68,7 +67,7 @@ export function useCheckoutForm(
     saveCheckoutPreferences(uid, form.values).catch(logBackgroundError);
   }, [form.values, uid]);
 
-  const { hasTime, addressId, paymentId } = form.values;
+  const { hasTime, addressId } = form.values;
   const cards = cardsQuery.data;
   const choices: CheckoutChoices = {
     mode,

@@ -66,3 +66,21 @@ test('the chosen slot survives a restart', async () => {
 
   expect(getCart()?.scheduledFor).toEqual(slot);
 });
+
+test.each([
+  ['a guest signs in', null, 'ana', 15],
+  ['the same diner returns', 'ana', 'ana', 15],
+  ['the diner signs out', 'ana', null, 0],
+  ['another diner signs in', 'ana', 'sam', 0],
+])('sets the default tip after %s', async (_title, previousUid, uid, expectedPercent) => {
+  const previousStore = await loadCartStore();
+  previousStore.actions.setDinerUid(previousUid);
+  previousStore.actions.addLine(buildRestaurant(), firstLine);
+  previousStore.actions.setTip({ kind: 'percent', percent: 15 });
+  const { actions, getCart } = await loadCartStore();
+
+  actions.setDinerUid(uid);
+  actions.addLine(restaurant, firstLine);
+
+  expect(getCart()?.tip).toEqual({ kind: 'percent', percent: expectedPercent });
+});

@@ -33,12 +33,16 @@ const cartSchema = z.object({
   tip: tipSchema,
   /** Absent for ASAP. An expired slot is kept, so that Checkout asks for another. */
   scheduledFor: makeOptional(dateSchema),
+  /** A card's id or `GOOGLE_PAY_ID`. Absent until the diner chooses. */
+  paymentId: makeOptional(z.string()),
 });
 export type Cart = z.infer<typeof cartSchema>;
 
 const cartStateSchema = z.object({
   cart: cartSchema.nullable(),
   lastTipPercent: z.literal(TIP_PERCENTS),
+  /** The diner who chose `lastTipPercent` and `paymentId`. Null for a guest. */
+  dinerUid: z.string().nullable().default(null),
 });
 type CartState = z.infer<typeof cartStateSchema>;
 
@@ -47,16 +51,16 @@ export type CartStore = ReturnType<typeof createCartStore>;
 /** Returns a store that starts from the stored cart and writes every change back. */
 export async function loadCartStore(): Promise<CartStore> {
   const storedState = await readStoredValue(STORAGE_KEY, cartStateSchema);
-  return createCartStore(storedState ?? { cart: null, lastTipPercent: 0 });
+  return createCartStore(storedState ?? { cart: null, lastTipPercent: 0, dinerUid: null });
 }
 
 function createCartStore(initialState: CartState) {
-  let { cart, lastTipPercent } = initialState;
+  let { cart, lastTipPercent, dinerUid } = initialState;
   const listeners = new Set<() => void>();
 
   function setCart(nextCart: Cart | null) {
     cart = nextCart && nextCart.lines.length > 0 ? nextCart : null;
-    writeStoredValue(STORAGE_KEY, { cart, lastTipPercent }).catch(logBackgroundError);
+    writeStoredValue(STORAGE_KEY, { cart, lastTipPercent, dinerUid }).catch(logBackgroundError);
     listeners.forEach((listener) => listener());
   }
 
@@ -130,6 +134,18 @@ function createCartStore(initialState: CartState) {
     setTip(tip: Tip) {
       if (tip.kind === 'percent') lastTipPercent = tip.percent;
       if (cart) setCart({ ...cart, tip });
+    },
+
+    setPaymentId(paymentId: string) {
+      if (cart) setCart({ ...cart, paymentId });
+    },
+
+    /** A sign-in keeps a guest's choices. A sign-out resets the default tip and the payment. */
+    setDinerUid(uid: string | null) {
+      if (uid === dinerUid) return;
+      if (dinerUid !== null) lastTipPercent = 0;
+      dinerUid = uid;
+      setCart(cart && { ...cart, paymentId: undefined });
     },
 
     /** Keeps whatever the diner added after submitting `orderedLines`. */

@@ -11,10 +11,10 @@ import { SlotSheet } from './slot-sheet';
 
 export function CheckoutSheets({ checkout }: { checkout: Checkout }) {
   const { choices, form, priceChange, sheetName, closeSheet } = checkout;
-  const { setMode } = useCartActions();
+  const { setMode, setPaymentId } = useCartActions();
 
   function selectPayment(paymentId: string) {
-    void form.setFieldValue('paymentId', paymentId);
+    setPaymentId(paymentId);
     closeSheet();
   }
 

@@ -2,12 +2,15 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 
 import { googlePayStandIn } from '@/dev/stand-ins/google-pay';
 import { DECLINED_CARD_NUMBER, TIMEOUT_CARD_NUMBER } from '@/test/fakes/test-cards';
+import { createAccount } from '@/test/support/accounts';
+import { saveTestCard } from '@/test/support/saved-cards';
 import { waitUntil } from '@/test/support/wait-until';
 
+import { backend } from '../support/backend';
 import { fillFields, pressButton } from '../support/controls';
 import { createScenario } from './scenario';
 import type { Scenario } from './scenario';
-import { findOrderStatus, openCheckout, selectRadio } from './steps';
+import { findOrderStatus, openCheckout, reopenCheckout, selectRadio } from './steps';
 
 function waitForReversal({ listOrders }: Scenario) {
   return waitUntil(async () =>
@@ -99,6 +102,29 @@ describe('saved cards', () => {
 
     expect(await screen.findByText(/no longer on your account/)).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Choose how to pay' })).toBeEnabled();
+  });
+});
+
+describe('a chosen card that is not the default', () => {
+  beforeEach(async () => {
+    await openCheckout(await createScenario({ cards: [{}, { last4: '4444', isDefault: false }] }));
+    await pressButton('Change payment method');
+    await selectRadio(/4444/);
+  });
+
+  test('is kept when Checkout is reopened', async () => {
+    await reopenCheckout();
+
+    expect(await screen.findByText(/^Visa/)).toHaveTextContent(/4444$/);
+  });
+
+  test('is not the choice of the next diner on the device', async () => {
+    const account = await createAccount(backend);
+    await saveTestCard(backend.firestore, account.id, { last4: '1881' });
+
+    await openCheckout({ account });
+
+    expect(await screen.findByText(/^Visa/)).toHaveTextContent(/1881$/);
   });
 });
 

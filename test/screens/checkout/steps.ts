@@ -11,7 +11,10 @@ export function selectRadio(name: string | RegExp) {
 }
 
 /** Waits for every fetch, so that only the server notices a later change to the catalog. */
-export async function openCheckout({ account }: Scenario, dependencies?: Partial<AppDependencies>) {
+export async function openCheckout(
+  { account }: Pick<Scenario, 'account'>,
+  dependencies?: Partial<AppDependencies>,
+) {
   const { queryClient, connection } = await renderApp({ account, path: 'cart', dependencies });
   await pressButton(/^Checkout/);
   await screen.findByRole('radio', { name: /^Pickup, / });
