@@ -10,6 +10,8 @@ import type { Coordinates } from '@/domain/schemas/common';
 import { useTheme } from '@/hooks/use-theme';
 import type { MapRegion, MapViewProps } from '@/types/map-view';
 
+import { getMarkerKey, useAppendOnlyMarkers } from './use-append-only-markers';
+
 /** Apple Maps also reports a marker's tap as a map press, after its double-tap interval. */
 const DUPLICATE_PRESS_INTERVAL_MS = 600;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -41,6 +43,7 @@ export function NativeMapView({
   const animationDurationMs = useReducedMotion() ? 0 : DURATIONS_MS.slow;
   const mapRef = useRef<MapView>(null);
   const markerPressedAtMsRef = useRef(0);
+  const orderedMarkers = useAppendOnlyMarkers(markers);
 
   useImperativeHandle(ref, () => ({
     showRegion: (region) =>
@@ -75,9 +78,9 @@ export function NativeMapView({
       <StaticMarker coordinate={toLatLng(origin)}>
         <OriginDot />
       </StaticMarker>
-      {markers.map((marker) => (
+      {orderedMarkers.map((marker) => (
         <StaticMarker
-          key={`${marker.id}/${marker.restaurantCount}/${marker.isSelected}`}
+          key={getMarkerKey(marker)}
           accessible
           accessibilityRole="button"
           accessibilityLabel={marker.label}
