@@ -1,5 +1,5 @@
 import { GooglePayButton } from '@google/react-native-make-payment';
-import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { NativeModules, Platform } from 'react-native';
 
 import { createGooglePay } from './google-pay';
@@ -67,6 +67,19 @@ if (Platform.OS === 'ios') {
     }));
 
     expect(onToken.mock.calls).toEqual([['token-1']]);
+  });
+
+  test('opens one sheet for the touch and the native click of one tap', () => {
+    nativeModule.loadPaymentData.mockReset().mockReturnValue(new Promise(() => undefined));
+    render(<googlePay.Button totalCents={2480} onToken={jest.fn()} onError={jest.fn()} />);
+    const { onPress } = screen.UNSAFE_getByType(GooglePayButton).props;
+
+    act(() => {
+      onPress();
+      onPress();
+    });
+
+    expect(nativeModule.loadPaymentData).toHaveBeenCalledTimes(1);
   });
 
   test('treats a cancelled sheet as neither a payment nor an error', async () => {

@@ -1,5 +1,5 @@
 import { GooglePayButton, GooglePayButtonConstants } from '@google/react-native-make-payment';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import {
@@ -15,15 +15,23 @@ interface NativeButtonProps extends GooglePayButtonProps {
 
 function NativeButton({ config, totalCents, onToken, onError }: NativeButtonProps) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isSheetOpenRef = useRef(false);
   const isDarkTheme = useColorScheme() === 'dark';
 
+  function setSheetOpen(isOpen: boolean) {
+    isSheetOpenRef.current = isOpen;
+    setIsSheetOpen(isOpen);
+  }
+
   function openSheet() {
-    setIsSheetOpen(true);
+    // One tap arrives as a touch and as the native button's click, which can precede a render.
+    if (isSheetOpenRef.current) return;
+    setSheetOpen(true);
     requestGooglePayToken(config, totalCents)
       .then((token) => {
         if (token) onToken(token);
       }, onError)
-      .finally(() => setIsSheetOpen(false));
+      .finally(() => setSheetOpen(false));
   }
 
   if (!GooglePayButtonConstants) return null;
