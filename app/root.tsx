@@ -15,6 +15,7 @@ import { CartProvider } from '@/contexts/cart-context';
 import { DependenciesContext } from '@/contexts/dependencies-context';
 import { LocationProvider } from '@/contexts/location-context';
 import { SessionProvider } from '@/contexts/session-context';
+import { useFirestoreReconnection } from '@/hooks/use-firestore-reconnection';
 import { logBackgroundError } from '@/services/errors';
 import type { AppDependencies } from '@/types/dependencies';
 
@@ -31,6 +32,7 @@ interface RootProps {
 
 export function Root({ dependencies }: RootProps) {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  useFirestoreReconnection(dependencies.connection);
   if (!areFontsLoaded && !fontError) return null;
 
   return (

@@ -3,7 +3,7 @@ import { initializeApp } from 'firebase/app';
 import type { FirebaseOptions } from 'firebase/app';
 import { getReactNativePersistence, initializeAuth } from 'firebase/auth';
 import type { Auth, Persistence } from 'firebase/auth';
-import { initializeFirestore } from 'firebase/firestore';
+import { disableNetwork, enableNetwork, initializeFirestore } from 'firebase/firestore';
 import type { Firestore } from 'firebase/firestore';
 import { getFunctions } from 'firebase/functions';
 import type { Functions } from 'firebase/functions';
@@ -26,4 +26,10 @@ export function connectFirebase(
     firestore: initializeFirestore(app, { ignoreUndefinedProperties: true }),
     functions: getFunctions(app, 'us-central1'),
   };
+}
+
+/** Restarts Firestore's streams without their backoff. A read that starts later waits for it. */
+export async function reconnectFirestore({ firestore }: FirebaseConnection): Promise<void> {
+  // The SDK runs its calls in order, so no read can run between these two.
+  await Promise.all([disableNetwork(firestore), enableNetwork(firestore)]);
 }

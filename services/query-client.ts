@@ -2,6 +2,8 @@ import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
+import { logBackgroundError } from './errors';
+
 const STALE_TIME_MS = 60_000;
 
 /** Returns a client that refetches stale data on reconnection and on return to the foreground. */
@@ -12,9 +14,11 @@ export function createQueryClient(): QueryClient {
     NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS reports no network change that happened while the app was in the background.
+      if (state === 'active') NetInfo.refresh().catch(logBackgroundError);
+      setFocused(state === 'active');
+    });
     return () => subscription.remove();
   });
 

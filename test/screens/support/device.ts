@@ -21,6 +21,10 @@ beforeEach(() => {
     listener(networkState);
     return () => networkListeners.delete(listener);
   });
+  jest.mocked(NetInfo.refresh).mockImplementation(async () => {
+    networkListeners.forEach((listener) => listener(networkState));
+    return networkState;
+  });
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -45,8 +49,13 @@ export function isDeviceOnline(): boolean {
   return networkState.isConnected === true;
 }
 
-export function emitNetworkState(isConnected: boolean) {
+/** Changes the network without an event, as iOS does while the app is in the background. */
+export function setNetworkState(isConnected: boolean) {
   networkState = { isConnected } as NetInfoState;
+}
+
+export function emitNetworkState(isConnected: boolean) {
+  setNetworkState(isConnected);
   act(() => networkListeners.forEach((listener) => listener(networkState)));
 }
 

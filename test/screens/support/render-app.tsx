@@ -1,7 +1,7 @@
 import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
 import { Linking } from 'react-native';
 
 import { Root } from '@/app/root';
@@ -56,7 +56,7 @@ export async function renderApp({
 /** Switches airplane mode, before or after `renderApp`. */
 export async function setOnline(isOnline: boolean) {
   const firestore = activeDependencies?.connection.firestore;
-  if (firestore) await (isOnline ? enableNetwork(firestore) : disableNetwork(firestore));
+  if (firestore && !isOnline) await disableNetwork(firestore);
   emitNetworkState(isOnline);
 }
 
