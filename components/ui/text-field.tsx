@@ -15,7 +15,7 @@ import { Text } from './text';
 export interface TextFieldProps extends Omit<FramedInputProps, 'action' | 'hasError'> {
   label: string;
   value: string;
-  /** Receives the masked text when there is a `mask`. */
+  /** Must set `value` to `text`, which is already masked when there is a `mask`. */
   onChangeText: (text: string) => void;
   /** Replaces `hint`. */
   error?: string;
@@ -40,6 +40,10 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isRevealed, setIsRevealed] = useState(false);
+  // A sheet's portal delivers `value` one commit late. The native input would be reset to the old
+  // text meanwhile, which moves the cursor and breaks autocorrection.
+  const [pendingText, setPendingText] = useState<string>();
+  if (pendingText === value) setPendingText(undefined);
   const message = error || hint;
   const applyMask = (text: string) => (mask ? formatWithMask({ text, mask }).masked : text);
   const revealAction = {
@@ -50,6 +54,12 @@ export function TextField({
 
   useAnnouncement(error);
 
+  function handleChangeText(text: string) {
+    const maskedText = applyMask(text);
+    setPendingText(maskedText);
+    onChangeText(maskedText);
+  }
+
   return (
     <View style={[styles.field, style]}>
       <Text aria-hidden variant="smallStrong">
@@ -58,8 +68,8 @@ export function TextField({
       <FramedInput
         aria-label={label}
         accessibilityHint={message}
-        value={applyMask(value)}
-        onChangeText={(text) => onChangeText(applyMask(text))}
+        value={pendingText ?? applyMask(value)}
+        onChangeText={handleChangeText}
         secureTextEntry={isSecure && !isRevealed}
         action={isSecure ? revealAction : undefined}
         hasError={Boolean(error)}
