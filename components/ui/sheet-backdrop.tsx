@@ -13,6 +13,8 @@ export function SheetBackdrop({ animatedIndex, onPress }: SheetBackdropProps) {
   const styles = useStyles();
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: interpolate(animatedIndex.get(), [-1, 0], [0, 1], 'clamp'),
+    // A keyboard event can cancel the closing animation, which leaves the backdrop mounted.
+    pointerEvents: animatedIndex.get() > -1 ? 'auto' : 'none',
   }));
 
   return (

@@ -13,6 +13,7 @@ import { createThemedStyles } from '@/hooks/use-theme';
 
 import { BottomBar } from './bottom-bar';
 import { SheetModal } from './sheet-modal';
+import { CoverableView, useSheetStack } from './sheet-provider';
 
 /** The height that a sheet starts to open to, until its content is measured. */
 const INITIAL_CONTENT_HEIGHT = 200;
@@ -57,6 +58,7 @@ export function SheetFrame({
   const [footerHeight, handleFooterLayout] = useLayoutHeight();
   const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
   const { scrollViewRef, contentRef, handleScrollViewLayout } = useFocusedInputScroll();
+  const { isCovered } = useSheetStack();
   const height = Math.ceil(headerHeight + contentHeight + footerHeight);
   const isOverflowing = height > useSafeAreaFrame().height - topInset;
   const paddingBottom = footer ? SPACING.xs : insets.bottom + SPACING.lg;
@@ -65,12 +67,19 @@ export function SheetFrame({
 
   return (
     <SheetModal {...modalProps} height={height} topInset={topInset}>
-      <View role="dialog" aria-label={title} style={styles.dialog}>
+      <CoverableView
+        role="dialog"
+        aria-label={title}
+        isCovered={isCovered}
+        onAccessibilityEscape={modalProps.onRequestClose}
+        style={styles.dialog}
+      >
         <View onLayout={handleHeaderLayout}>{header}</View>
         <BottomSheetScrollView
           ref={scrollViewRef}
           onLayout={handleScrollViewLayout}
           onScroll={onScroll}
+          keyboardDismissMode="interactive"
           keyboardShouldPersistTaps="handled"
           onContentSizeChange={(_width: number, nextHeight: number) => setContentHeight(nextHeight)}
         >
@@ -91,7 +100,7 @@ export function SheetFrame({
         </View>
         {overlay}
         <View style={styles.handle} />
-      </View>
+      </CoverableView>
     </SheetModal>
   );
 }

@@ -1,5 +1,6 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ interface SheetModalProps {
   height: number;
   topInset: number;
   isSwipeEnabled: boolean;
-  /** Called for a backdrop press, Android's back action and a completed swipe. */
+  /** Called for a backdrop press, Android's back action, a swipe and a change of screen. */
   onRequestClose: () => void;
 }
 
@@ -33,6 +34,7 @@ export function SheetModal({
   isSwipeEnabled,
   onRequestClose,
 }: SheetModalProps) {
+  const navigation = useNavigation();
   const [hasOpened, setHasOpened] = useState(false);
   const modalRef = useRef<BottomSheetModal>(null);
   const contentRef = useRef<DisableableViewHandle>(null);
@@ -60,6 +62,15 @@ export function SheetModal({
 
   useAndroidBack(onRequestClose);
 
+  // A notification or a link would otherwise open its screen under the sheet.
+  useEffect(() => navigation.addListener('blur', onRequestClose), [navigation, onRequestClose]);
+
+  // The library cancels a closing animation when `height` changes, and then never calls `onDismiss`.
+  // Unmounting at the start of the animation keeps `height` constant.
+  function handleAnimate(_fromIndex: number, toIndex: number) {
+    if (toIndex === -1) closeHandlerRef.current?.();
+  }
+
   // A new function would be a new component type, which remounts the backdrop.
   const renderBackdrop = useCallback(
     (props: BottomSheetBackdropProps) => (
@@ -79,13 +90,13 @@ export function SheetModal({
       topInset={topInset}
       enableDynamicSizing={false}
       enablePanDownToClose={isSwipeEnabled}
-      enableBlurKeyboardOnGesture
       keyboardBlurBehavior="restore"
       animationConfigs={ANIMATION_CONFIG}
       containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={null}
+      onAnimate={handleAnimate}
       onChange={() => setHasOpened(true)}
       onDismiss={() => closeHandlerRef.current?.()}
     >

@@ -1,19 +1,34 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { renderAsync, screen, userEvent } from '@testing-library/react-native';
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library/react-native';
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 
 import { pressHardwareBack } from '@/test/screens/support/device';
 
 import { Sheet } from './sheet';
+import { Text } from './text';
 import { UiProvider } from './ui-provider';
+
+const Stack = createNativeStackNavigator();
+const navigationRef = createNavigationContainerRef();
 
 async function renderSheet(props: Partial<ComponentProps<typeof Sheet>> = {}) {
   const onClose = jest.fn();
   await renderAsync(
-    <NavigationContainer>
+    <NavigationContainer ref={navigationRef}>
       <UiProvider>
-        <Sheet isOpen title="Edit address" onClose={onClose} {...props} />
+        <Stack.Navigator>
+          <Stack.Screen name="Checkout">
+            {() => (
+              <>
+                <Text>Deliver to</Text>
+                <Sheet isOpen title="Edit address" onClose={onClose} {...props} />
+              </>
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="Help">{() => null}</Stack.Screen>
+        </Stack.Navigator>
       </UiProvider>
     </NavigationContainer>,
   );
@@ -50,6 +65,39 @@ test('with unsaved input, closes only after the diner chooses Discard', async ()
   await userEvent.press(screen.getByRole('button', { name: 'Discard' }));
 
   expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('closes on the escape gesture of VoiceOver', async () => {
+  const onClose = await renderSheet();
+
+  fireEvent(screen.getByLabelText('Edit address'), 'accessibilityEscape');
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('closes as soon as a swipe starts the closing animation', async () => {
+  const onClose = await renderSheet();
+
+  fireEvent(screen.getByLabelText('Edit address'), 'animate', 0, -1);
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('closes when another screen opens', async () => {
+  const onClose = await renderSheet();
+
+  await act(async () => navigationRef.navigate('Help'));
+
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('exposes only the top sheet to a screen reader', async () => {
+  await renderSheet({ hasUnsavedInput: true });
+
+  await requestClose();
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Discard your changes?');
+  expect(screen.queryByText('Deliver to')).toBeNull();
 });
 
 if (Platform.OS === 'android') {

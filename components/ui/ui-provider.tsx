@@ -1,6 +1,6 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { PropsWithChildren } from 'react';
 
+import { SheetProvider } from './sheet-provider';
 import { ThemeProvider } from './theme-provider';
 import { ToastProvider } from './toast-provider';
 
@@ -9,7 +9,7 @@ export function UiProvider({ children }: PropsWithChildren) {
   return (
     <ThemeProvider>
       <ToastProvider>
-        <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+        <SheetProvider>{children}</SheetProvider>
       </ToastProvider>
     </ThemeProvider>
   );
