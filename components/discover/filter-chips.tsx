@@ -24,6 +24,7 @@ export function FilterChips({ cuisines, filters, onChange }: FilterChipsProps) {
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="handled"
+      scrollsToTop={false}
       showsHorizontalScrollIndicator={false}
       style={styles.scrollView}
       contentContainerStyle={styles.content}

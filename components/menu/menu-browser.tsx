@@ -102,7 +102,13 @@ export function MenuBrowser({
         isHeaderAttached
         ListHeaderComponent={listHeader}
         ListEmptyComponent={placeholder}
-        refreshControl={<PullToRefresh onRefresh={onRefresh} progressViewOffset={toolbarHeight} />}
+        refreshControl={
+          <PullToRefresh
+            onRefresh={onRefresh}
+            progressViewOffset={toolbarHeight}
+            style={styles.refreshControl}
+          />
+        }
         onScroll={handleScroll}
         scrollEventThrottle={16}
         showsVerticalScrollIndicator={false}
@@ -113,6 +119,8 @@ export function MenuBrowser({
 
 const useStyles = createThemedStyles((colors) => ({
   container: { flex: 1 },
+  // iOS draws the spinner behind the content, where the stretched photo would cover it.
+  refreshControl: { zIndex: 1 },
   summary: { paddingBottom: SPACING.sm },
   barBlock: {
     paddingTop: BAR_TOP_PADDING,

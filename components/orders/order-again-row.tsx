@@ -30,6 +30,7 @@ export function OrderAgainRow() {
       <SectionHeader title="Order again" />
       <ScrollView
         horizontal
+        scrollsToTop={false}
         showsHorizontalScrollIndicator={false}
         snapToInterval={width + SPACING.sm}
         decelerationRate="fast"
