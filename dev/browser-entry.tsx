@@ -3,7 +3,7 @@ import './browser.css';
 
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
-import { Dimensions, TextInput } from 'react-native';
+import { AccessibilityInfo, Dimensions, TextInput } from 'react-native';
 
 import { Root } from '@/app/root';
 import type { AppDependencies } from '@/types/dependencies';
@@ -15,6 +15,9 @@ import { createNotificationRecorder } from './stand-ins/notification-recorder';
 
 // The bottom sheet calls currentlyFocusedInput, which react-native-web names currentlyFocusedField.
 Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
+
+// react-native-web has only the variant without options.
+AccessibilityInfo.announceForAccessibilityWithOptions = AccessibilityInfo.announceForAccessibility;
 
 // react-native-web reports a fontScale of 1. The screenshots enlarge text with text-size-adjust.
 Dimensions.addEventListener('change', (dimensions) => {

@@ -1,11 +1,10 @@
-import { AccessibilityInfo } from 'react-native';
-
 import { useCartActions } from '@/contexts/cart-context';
 import { useToast } from '@/contexts/toast-context';
 import type { CartLimit } from '@/domain/cart';
 import { MAX_CART_LINE_COUNT, MAX_LINE_QUANTITY } from '@/domain/limits';
 import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { Restaurant } from '@/domain/schemas/restaurant';
+import { announceMessage } from '@/services/announcements';
 import { playHaptic } from '@/services/haptics';
 
 const LIMIT_MESSAGES: Record<CartLimit, string> = {
@@ -30,7 +29,7 @@ export function useLineActions() {
       reportLimit(exceededLimit);
     } else {
       playHaptic('impact');
-      AccessibilityInfo.announceForAccessibility(`${line.itemName} added to your cart`);
+      announceMessage(`${line.itemName} added to your cart`);
     }
     return exceededLimit !== 'line_count';
   }

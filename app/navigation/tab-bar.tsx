@@ -11,6 +11,7 @@ import { Icon } from '@/components/ui/icon';
 import type { IconSource } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { TAB_LIST_PROPS } from '@/constants/accessibility';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { useCart } from '@/contexts/cart-context';
 import { countItems } from '@/domain/cart';
@@ -36,7 +37,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
   return (
     <View
-      role="tablist"
+      {...TAB_LIST_PROPS}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >

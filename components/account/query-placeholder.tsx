@@ -26,7 +26,7 @@ export function QueryPlaceholder({ query, subject }: QueryPlaceholderProps) {
     );
   }
   return (
-    <View role="progressbar" aria-label={`Loading ${subject}`}>
+    <View accessible role="progressbar" aria-label={`Loading ${subject}`}>
       <RowSkeleton />
     </View>
   );

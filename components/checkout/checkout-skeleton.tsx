@@ -7,7 +7,7 @@ import { RADII, SIZES, SPACING } from '@/constants/tokens';
 
 export function CheckoutSkeleton() {
   return (
-    <View role="progressbar" aria-label="Loading checkout" style={styles.column}>
+    <View accessible role="progressbar" aria-label="Loading checkout" style={styles.column}>
       <Block style={styles.column}>
         <Skeleton height={SIZES.button} radius={RADII.control} />
         <RowSkeleton />

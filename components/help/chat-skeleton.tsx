@@ -5,7 +5,7 @@ import { RADII, SPACING } from '@/constants/tokens';
 
 export function ChatSkeleton() {
   return (
-    <View role="progressbar" aria-label="Loading messages" style={styles.list}>
+    <View accessible role="progressbar" aria-label="Loading messages" style={styles.list}>
       <Skeleton width="75%" height={64} radius={RADII.photo} style={styles.ownMessage} />
       <Skeleton width="75%" height={84} radius={RADII.photo} />
       <Skeleton width="45%" height={42} radius={RADII.photo} style={styles.ownMessage} />

@@ -61,7 +61,7 @@ function OrderSkeleton() {
   return (
     <>
       <Divider spacing={SPACING.sm} />
-      <View role="progressbar" aria-label="Loading your orders">
+      <View accessible role="progressbar" aria-label="Loading your orders">
         <RowSkeleton />
       </View>
     </>

@@ -4,6 +4,7 @@ import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { Chip } from '@/components/ui/chip';
+import { TAB_LIST_PROPS } from '@/constants/accessibility';
 import { SPACING } from '@/constants/tokens';
 import type { MenuCategory } from '@/domain/schemas/menu';
 
@@ -38,7 +39,7 @@ export function CategoryBar({ categories, activeIndex, onSelect }: CategoryBarPr
       showsHorizontalScrollIndicator={false}
       scrollsToTop={false}
     >
-      <View role="tablist" aria-label="Menu categories" style={styles.chips}>
+      <View {...TAB_LIST_PROPS} aria-label="Menu categories" style={styles.chips}>
         {categories.map(({ id, name }, index) => (
           <Chip
             key={id}

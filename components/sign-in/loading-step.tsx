@@ -17,7 +17,7 @@ export function LoadingStep() {
       <View style={styles.content}>
         <SignInNotice error={error} onRetry={refetch} />
         {!error && !isPaused && (
-          <View role="progressbar" aria-label="Signing you in" style={styles.skeletons}>
+          <View accessible role="progressbar" aria-label="Signing you in" style={styles.skeletons}>
             <Skeleton width={72} height={72} radius={RADII.photo} />
             <Skeleton width="70%" height={32} />
             <Skeleton width="90%" />

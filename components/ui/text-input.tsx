@@ -4,6 +4,7 @@ import type { ComponentType, Ref } from 'react';
 import { TextInput as NativeTextInput } from 'react-native';
 import type { TextInputProps as NativeTextInputProps } from 'react-native';
 
+import { MAX_FONT_SCALE } from '@/constants/accessibility';
 import { SIZES, TYPOGRAPHY } from '@/constants/tokens';
 import { createThemedStyles, useTheme } from '@/hooks/use-theme';
 
@@ -38,6 +39,7 @@ export function TextInput({ ref, autoFocus, style, ...inputProps }: TextInputPro
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
       keyboardAppearance={isDark ? 'dark' : 'light'}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[styles.input, style]}
     />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
+import { MAX_FONT_SCALE } from '@/constants/accessibility';
 import { TYPOGRAPHY } from '@/constants/tokens';
 import type { ColorName } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
@@ -28,6 +29,7 @@ export function Text({
 
   return (
     <PaperText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

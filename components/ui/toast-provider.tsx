@@ -1,12 +1,13 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/tokens';
 import { ToastContext } from '@/contexts/toast-context';
 import type { ToastOptions } from '@/contexts/toast-context';
+import { announceMessage } from '@/services/announcements';
 
 import { Toast } from './toast';
 
@@ -23,7 +24,7 @@ export function ToastProvider({ children }: PropsWithChildren) {
   const contextValue = useMemo(
     () => ({
       showToast: (options: ToastOptions) => {
-        AccessibilityInfo.announceForAccessibility(options.message);
+        announceMessage(options.message);
         setToast({ ...options });
       },
       hideToast: () => setToast(null),

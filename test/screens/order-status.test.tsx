@@ -31,8 +31,9 @@ describe('an order in progress', () => {
     expect(await findHeading('Your food is ready')).toBeOnTheScreen();
     expect(screen.getByLabelText(/^Ready, \d+:\d\d [AP]M/)).toBeOnTheScreen();
     await waitFor(() =>
-      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
         'Your food is ready. Pick it up at the counter.',
+        { queue: true },
       ),
     );
   });
