@@ -77,13 +77,6 @@ function TabButton({ name, itemCount, isSelected, onPress }: TabButtonProps) {
       style={styles.tab}
     >
       <Icon icon={TAB_ICONS[name]} size={26} color={isSelected ? 'primary' : 'textSecondary'} />
-      {itemCount > 0 && (
-        <View style={styles.badge}>
-          <Text variant="captionStrong" color="onPrimary" allowFontScaling={false}>
-            {itemCount}
-          </Text>
-        </View>
-      )}
       <Text
         variant="captionStrong"
         color={isSelected ? 'text' : 'textSecondary'}
@@ -91,6 +84,13 @@ function TabButton({ name, itemCount, isSelected, onPress }: TabButtonProps) {
       >
         {name}
       </Text>
+      {itemCount > 0 && (
+        <View style={styles.badge}>
+          <Text variant="captionStrong" color="onPrimary" allowFontScaling={false}>
+            {itemCount}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
