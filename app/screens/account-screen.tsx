@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { AccountLinks } from '@/components/account/account-links';
-import { AddressesBlock } from '@/components/account/addresses-block';
-import { CardsBlock } from '@/components/account/cards-block';
+import { AddressesBlock } from '@/components/account/addresses/addresses-block';
+import { CardsBlock } from '@/components/account/cards/cards-block';
 import { ProfileRow } from '@/components/account/profile-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { OfflineBanner } from '@/components/ui/offline-banner';

@@ -1,5 +1,5 @@
-import { ChatSkeleton } from '@/components/help/chat-skeleton';
-import { Conversation } from '@/components/help/conversation';
+import { ChatSkeleton } from '@/components/help/chat/chat-skeleton';
+import { Conversation } from '@/components/help/chat/conversation';
 import { OrderFallback } from '@/components/orders/order-fallback';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';

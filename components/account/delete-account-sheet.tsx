@@ -1,7 +1,7 @@
 import trashIcon from '@iconify-icons/mdi/trash-can-outline';
 
 import { Banner } from '@/components/ui/banner';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmSheet } from '@/components/ui/sheet/confirm-sheet';
 import { useToast } from '@/contexts/toast-context';
 import type { DeleteAccountResult, DeletionRefusalReason } from '@/domain/account';
 import { useDeleteAccount } from '@/hooks/use-account';

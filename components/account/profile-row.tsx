@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/tokens';
 import { useProfile } from '@/hooks/use-profile';
-
 import { Avatar } from './avatar';
 import { ProfileSheet } from './profile-sheet';
-import { QueryPlaceholder } from './query-placeholder';
 
 /** Lies in the pinned header, so long text is truncated here and shown whole in the sheet. */
 export function ProfileRow() {

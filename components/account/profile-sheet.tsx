@@ -2,13 +2,12 @@ import { useFormik } from 'formik';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
 
-import { FormSheet } from '@/components/ui/form-sheet';
+import { FormSheet } from '@/components/ui/sheet/form-sheet';
 import { getNameError } from '@/domain/account-input';
 import { formatPhone, getPhoneError, parsePhone } from '@/domain/phone';
 import type { User } from '@/domain/schemas/user';
 import { useUpdateProfile } from '@/hooks/use-profile';
 import { omitEmptyErrors } from '@/utils/form-errors';
-
 import { NameField } from './name-field';
 import { PhoneField } from './phone-field';
 

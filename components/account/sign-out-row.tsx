@@ -2,8 +2,8 @@ import logoutIcon from '@iconify-icons/mdi/logout';
 import { useState } from 'react';
 
 import { Banner } from '@/components/ui/banner';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
+import { ConfirmSheet } from '@/components/ui/sheet/confirm-sheet';
 import { useSignOut } from '@/hooks/use-account';
 
 export function SignOutRow() {

@@ -3,7 +3,7 @@ import { useFormik } from 'formik';
 
 import { Button } from '@/components/ui/button';
 import { FormField } from '@/components/ui/form-field';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { MAX_TIP_CENTS } from '@/domain/limits';
 import { parseCustomTip } from '@/domain/tip';
 import type { TipError } from '@/domain/tip';

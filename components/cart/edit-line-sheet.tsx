@@ -1,4 +1,4 @@
-import { ItemSheet } from '@/components/menu/item-sheet';
+import { ItemSheet } from '@/components/menu/item/item-sheet';
 import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import { useLineActions } from '@/hooks/use-line-actions';

@@ -1,6 +1,6 @@
 import shoppingIcon from '@iconify-icons/mdi/shopping-outline';
 
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmSheet } from '@/components/ui/sheet/confirm-sheet';
 import { useCart } from '@/contexts/cart-context';
 import { countItems } from '@/domain/cart';
 import { formatCount } from '@/utils/format-number';

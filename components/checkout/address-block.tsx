@@ -1,10 +1,10 @@
 import markerIcon from '@iconify-icons/mdi/map-marker-outline';
 import phoneIcon from '@iconify-icons/mdi/phone-outline';
 
-import { AddressRow } from '@/components/account/address-row';
-import { QueryPlaceholder } from '@/components/account/query-placeholder';
+import { AddressRow } from '@/components/account/addresses/address-row';
 import { Block } from '@/components/ui/block';
 import { ListRow } from '@/components/ui/list-row';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextButton } from '@/components/ui/text-button';
 import { formatPhone } from '@/domain/phone';

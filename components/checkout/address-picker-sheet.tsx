@@ -1,10 +1,10 @@
 import plusIcon from '@iconify-icons/mdi/plus';
 import { View } from 'react-native';
 
-import { AddressRow } from '@/components/account/address-row';
+import { AddressRow } from '@/components/account/addresses/address-row';
 import { Button } from '@/components/ui/button';
 import { SelectionMark } from '@/components/ui/selection-mark';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { Tag } from '@/components/ui/tag';
 import { isWithinDeliveryRange } from '@/domain/distance';
 import type { Address } from '@/domain/schemas/address';

@@ -1,9 +1,8 @@
-import { AddressSheet } from '@/components/account/address-sheet';
+import { AddressSheet } from '@/components/account/addresses/address-sheet';
+import { AddCardSheet } from '@/components/account/cards/add-card-sheet';
 import { useCartActions } from '@/contexts/cart-context';
 import type { Address } from '@/domain/schemas/address';
 import type { Checkout } from '@/hooks/use-checkout';
-
-import { AddCardSheet } from './add-card-sheet';
 import { AddressPickerSheet } from './address-picker-sheet';
 import { PaymentSheet } from './payment-sheet';
 import { PriceChangeSheet } from './price-change-sheet';

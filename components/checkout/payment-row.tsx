@@ -1,8 +1,8 @@
 import creditCardIcon from '@iconify-icons/mdi/credit-card-outline';
 import googleIcon from '@iconify-icons/mdi/google';
 
-import { QueryPlaceholder } from '@/components/account/query-placeholder';
 import { ListRow } from '@/components/ui/list-row';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { TextButton } from '@/components/ui/text-button';
 import type { CheckoutChoices } from '@/domain/checkout-form';
 import type { Checkout } from '@/hooks/use-checkout';

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { SelectionMark } from '@/components/ui/selection-mark';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { isCardExpired } from '@/domain/card';
 import { GOOGLE_PAY_ID } from '@/domain/checkout-form';
 import type { Checkout } from '@/hooks/use-checkout';

@@ -3,14 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { IconCircle } from '@/components/ui/icon-circle';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
 import { listRepricedLines } from '@/domain/price-change';
 import type { PriceChange } from '@/domain/price-change';
 import type { Checkout } from '@/hooks/use-checkout';
 import { useOpenTab } from '@/hooks/use-open-tab';
-
 import { PayButton } from './pay-button';
 import { PriceChangeRows } from './price-change-rows';
 

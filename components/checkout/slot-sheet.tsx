@@ -4,7 +4,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { ChoiceGroup } from '@/components/ui/choice-group';
 import { ChoiceTile } from '@/components/ui/choice-tile';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { SPACING } from '@/constants/tokens';
 import { findSlot } from '@/domain/checkout-form';
 import { listTimeSlots } from '@/domain/slots';

@@ -3,9 +3,8 @@ import { View } from 'react-native';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { SelectionMark } from '@/components/ui/selection-mark';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { useOrderHistory } from '@/hooks/use-orders';
-
 import { HelpOrderRow } from './help-order-row';
 
 interface OrderPickerSheetProps {

@@ -2,9 +2,9 @@ import crosshairsIcon from '@iconify-icons/mdi/crosshairs-gps';
 import { useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
-import { AddressRow } from '@/components/account/address-row';
+import { AddressRow } from '@/components/account/addresses/address-row';
 import { ListRow } from '@/components/ui/list-row';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { Text } from '@/components/ui/text';
 import { useLocation } from '@/contexts/location-context';
 import type { GeocodeMatch } from '@/domain/schemas/geocoding';
@@ -13,7 +13,6 @@ import { useRequestPosition } from '@/hooks/use-device-position';
 import { useTheme } from '@/hooks/use-theme';
 import type { PositionFailure } from '@/services/device-location';
 import type { DinerLocation } from '@/services/location-storage';
-
 import { AddressSearch } from './address-search';
 import { PositionFailureBanner } from './position-failure-banner';
 

@@ -6,14 +6,13 @@ import { RADII, SPACING } from '@/constants/tokens';
 import type { MenuCategory } from '@/domain/schemas/menu';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
-import { useMenuScroll } from '@/hooks/use-menu-scroll';
 import { createThemedStyles } from '@/hooks/use-theme';
-
 import { CategoryBar } from './category-bar';
 import { CoverPhoto } from './cover-photo';
 import { MenuList } from './menu-list';
 import { RestaurantHeader } from './restaurant-header';
 import { RestaurantSummary } from './restaurant-summary';
+import { useMenuScroll } from './use-menu-scroll';
 
 /** The photo's height below the toolbar, as a share of the screen's height. */
 const COVER_HEIGHT_RATIO = 0.165;

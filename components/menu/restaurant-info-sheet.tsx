@@ -4,11 +4,10 @@ import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/divider';
 import { ListRow } from '@/components/ui/list-row';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { formatPhone } from '@/domain/phone';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { useContactActions } from '@/hooks/use-contact-actions';
-
 import { WeeklyHours } from './weekly-hours';
 
 interface RestaurantInfoSheetProps {

@@ -1,6 +1,6 @@
 import type { PropsWithChildren } from 'react';
 
-import { SheetProvider } from './sheet-provider';
+import { SheetProvider } from './sheet/sheet-provider';
 import { ThemeProvider } from './theme-provider';
 import { ToastProvider } from './toast-provider';
 

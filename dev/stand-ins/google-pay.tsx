@@ -2,7 +2,7 @@ import creditCardIcon from '@iconify-icons/mdi/credit-card-outline';
 import { useState } from 'react';
 
 import { ListRow } from '@/components/ui/list-row';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SIZES } from '@/constants/tokens';

@@ -5,7 +5,7 @@ import type { ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { RestaurantPhoto } from '@/components/ui/restaurant-photo';
-import { SheetBackground } from '@/components/ui/sheet-background';
+import { SheetBackground } from '@/components/ui/sheet/sheet-background';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { FULFILLMENT_MODES } from '@/constants/fulfillment-modes';
@@ -18,7 +18,6 @@ import { useNow } from '@/hooks/use-now';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDistance } from '@/utils/format-number';
 import { describeOpenStatus } from '@/utils/format-open-status';
-
 import { OpenStatusText } from '../open-status-text';
 import { RestaurantLink } from '../restaurant-link';
 

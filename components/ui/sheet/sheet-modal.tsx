@@ -5,14 +5,13 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
+import { SheetPhaseContext } from '@/components/ui/text-input';
 import { DURATIONS_MS } from '@/constants/tokens';
 import { useAndroidBack } from '@/hooks/use-android-back';
-
 import { DisableableView } from './disableable-view';
 import type { DisableableViewHandle } from './disableable-view';
 import { SheetBackdrop } from './sheet-backdrop';
 import { SheetBackground } from './sheet-background';
-import { SheetPhaseContext } from './text-input';
 
 const ANIMATION_CONFIG = { duration: DURATIONS_MS.slow };
 

@@ -6,9 +6,9 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import type { MenuOption, OptionGroup } from '@/domain/schemas/menu';
-import type { OptionToggle } from '@/hooks/use-option-selection';
 import { playHaptic } from '@/services/haptics';
 import { formatPriceDelta } from '@/utils/format-number';
+import type { OptionToggle } from './use-option-selection';
 
 interface OptionRowProps {
   group: OptionGroup;

@@ -1,7 +1,7 @@
 import type { BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { StyleSheet } from 'react-native';
 
-import { Block } from './block';
+import { Block } from '@/components/ui/block';
 
 /** Replaces the library's background, which a screen reader announces as a slider. */
 export function SheetBackground({ style }: BottomSheetBackgroundProps) {

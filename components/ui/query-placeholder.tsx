@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { View } from 'react-native';
 
-import { Banner } from '@/components/ui/banner';
-import { RowSkeleton } from '@/components/ui/row-skeleton';
-import { Text } from '@/components/ui/text';
+import { Banner } from './banner';
+import { RowSkeleton } from './row-skeleton';
+import { Text } from './text';
 
 interface QueryPlaceholderProps {
   query: Pick<UseQueryResult, 'isError' | 'isPaused' | 'refetch'>;

@@ -4,11 +4,10 @@ import { act, fireEvent, renderAsync, screen, userEvent } from '@testing-library
 import type { ComponentProps } from 'react';
 import { Platform } from 'react-native';
 
+import { Text } from '@/components/ui/text';
+import { UiProvider } from '@/components/ui/ui-provider';
 import { pressHardwareBack } from '@/test/screens/support/device';
-
 import { Sheet } from './sheet';
-import { Text } from './text';
-import { UiProvider } from './ui-provider';
 
 const Stack = createNativeStackNavigator();
 const navigationRef = createNavigationContainerRef();

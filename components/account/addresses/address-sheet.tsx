@@ -4,7 +4,7 @@ import { useFormik } from 'formik';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FormSheet } from '@/components/ui/form-sheet';
+import { FormSheet } from '@/components/ui/sheet/form-sheet';
 import { TextButton } from '@/components/ui/text-button';
 import { useSession } from '@/contexts/session-context';
 import { suggestAddressLabel, validateAddressForm } from '@/domain/address-form';
@@ -14,7 +14,6 @@ import type { Address } from '@/domain/schemas/address';
 import { useAddresses, useSaveAddress } from '@/hooks/use-addresses';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useProfile } from '@/hooks/use-profile';
-
 import { AddressFields } from './address-fields';
 import { DeleteAddressSheet } from './delete-address-sheet';
 

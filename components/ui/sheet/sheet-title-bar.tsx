@@ -1,9 +1,8 @@
 import Animated, { FadeIn } from 'react-native-reanimated';
 
+import { Text } from '@/components/ui/text';
 import { DURATIONS_MS } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/use-theme';
-
-import { Text } from './text';
 
 /** The floating close button with its margins. */
 const CLOSE_BUTTON_AREA_SIZE = 72;

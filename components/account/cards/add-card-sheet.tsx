@@ -1,12 +1,11 @@
 import lockIcon from '@iconify-icons/mdi/lock-outline';
 import { useFormik } from 'formik';
 
-import { FormSheet } from '@/components/ui/form-sheet';
+import { FormSheet } from '@/components/ui/sheet/form-sheet';
 import { useDependencies } from '@/contexts/dependencies-context';
 import { parseCardInput } from '@/domain/card';
 import type { CardInput } from '@/domain/card';
 import { useAddCard } from '@/hooks/use-payment-methods';
-
 import { CardFields } from './card-fields';
 import { Footnote } from './footnote';
 

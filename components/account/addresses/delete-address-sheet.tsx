@@ -1,5 +1,5 @@
 import { Banner } from '@/components/ui/banner';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { ConfirmSheet } from '@/components/ui/sheet/confirm-sheet';
 import { useToast } from '@/contexts/toast-context';
 import type { Address } from '@/domain/schemas/address';
 import { useDeleteAddress } from '@/hooks/use-addresses';

@@ -5,15 +5,14 @@ import { View } from 'react-native';
 import type { ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { BottomBar } from '@/components/ui/bottom-bar';
 import { RADII, SPACING } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
-import { useFocusedInputScroll } from '@/hooks/use-focused-input-scroll';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { createThemedStyles } from '@/hooks/use-theme';
-
-import { BottomBar } from './bottom-bar';
 import { SheetModal } from './sheet-modal';
 import { CoverableView, useSheetStack } from './sheet-provider';
+import { useFocusedInputScroll } from './use-focused-input-scroll';
 
 /** The height that a sheet starts to open to, until its content is measured. */
 const INITIAL_CONTENT_HEIGHT = 200;

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/ui/button';
+import type { IconSource } from '@/components/ui/icon';
+import { IconCircle } from '@/components/ui/icon-circle';
+import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
-
-import { Button } from './button';
-import type { IconSource } from './icon';
-import { IconCircle } from './icon-circle';
 import { SheetFrame } from './sheet-frame';
-import { Text } from './text';
 
 interface ConfirmSheetProps {
   isOpen: boolean;

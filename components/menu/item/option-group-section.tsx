@@ -6,10 +6,9 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { Tag } from '@/components/ui/tag';
 import { isGroupValid } from '@/domain/options';
 import type { OptionGroup } from '@/domain/schemas/menu';
-import type { OptionToggle } from '@/hooks/use-option-selection';
 import { formatPickRule } from '@/utils/format-option-rule';
-
 import { OptionRow } from './option-row';
+import type { OptionToggle } from './use-option-selection';
 
 interface OptionGroupSectionProps {
   group: OptionGroup;

@@ -3,14 +3,13 @@ import { useState } from 'react';
 
 import { Block } from '@/components/ui/block';
 import { ListRow } from '@/components/ui/list-row';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextButton } from '@/components/ui/text-button';
 import type { Address } from '@/domain/schemas/address';
 import { useAddresses } from '@/hooks/use-addresses';
-
 import { AddressRow } from './address-row';
 import { AddressSheet } from './address-sheet';
-import { QueryPlaceholder } from './query-placeholder';
 
 export function AddressesBlock() {
   const addressesQuery = useAddresses();

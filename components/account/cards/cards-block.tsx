@@ -1,18 +1,17 @@
 import creditCardIcon from '@iconify-icons/mdi/credit-card-outline';
 import { useState } from 'react';
 
-import { AddCardSheet } from '@/components/checkout/add-card-sheet';
 import { Block } from '@/components/ui/block';
 import { ListRow } from '@/components/ui/list-row';
+import { QueryPlaceholder } from '@/components/ui/query-placeholder';
 import { SectionHeader } from '@/components/ui/section-header';
 import { TextButton } from '@/components/ui/text-button';
 import type { PaymentMethod } from '@/domain/schemas/payment-method';
 import { useNow } from '@/hooks/use-now';
 import { usePaymentMethods } from '@/hooks/use-payment-methods';
-
+import { AddCardSheet } from './add-card-sheet';
 import { CardRow } from './card-row';
 import { CardSheet } from './card-sheet';
-import { QueryPlaceholder } from './query-placeholder';
 
 export function CardsBlock() {
   const now = useNow();

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
 import { useIsOnline } from '@/hooks/use-is-online';
-
-import { Banner } from './banner';
-import { Button } from './button';
 import { Sheet } from './sheet';
 
 interface FormSheetProps {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
-import { Sheet } from '@/components/ui/sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { Stepper } from '@/components/ui/stepper';
 import { TextButton } from '@/components/ui/text-button';
 import { TextField } from '@/components/ui/text-field';
@@ -17,12 +17,11 @@ import { formatPhone } from '@/domain/phone';
 import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import { calculateLineCents } from '@/domain/totals';
-import { useOptionSelection } from '@/hooks/use-option-selection';
 import { formatMoney } from '@/utils/format-number';
 import { formatGroupError } from '@/utils/format-option-rule';
-
 import { ItemHeader } from './item-header';
 import { OptionGroupSection } from './option-group-section';
+import { useOptionSelection } from './use-option-selection';
 
 interface ItemSheetProps {
   item: MenuItem;

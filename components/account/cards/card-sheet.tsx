@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { Sheet } from '@/components/ui/sheet';
+import { ConfirmSheet } from '@/components/ui/sheet/confirm-sheet';
+import { Sheet } from '@/components/ui/sheet/sheet';
 import { Text } from '@/components/ui/text';
 import { useToast } from '@/contexts/toast-context';
 import { isCardExpired } from '@/domain/card';

@@ -3,11 +3,11 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
 
+import { PhoneField } from '@/components/account/phone-field';
 import { FormField } from '@/components/ui/form-field';
 import { SPACING } from '@/constants/tokens';
 import type { AddressFormValues } from '@/domain/address-form';
 import { useZipMatch } from '@/hooks/use-addresses';
-import { PhoneField } from './phone-field';
 
 const ZIP_MASK = [/\d/, /\d/, /\d/, /\d/, /\d/];
 

@@ -2,15 +2,14 @@ import closeIcon from '@iconify-icons/mdi/close';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/ui/icon-button';
+import { Subtitle } from '@/components/ui/subtitle';
+import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
-
 import { ConfirmSheet } from './confirm-sheet';
-import { IconButton } from './icon-button';
 import { SheetFrame } from './sheet-frame';
 import type { SheetContentProps } from './sheet-frame';
 import { SheetTitleBar } from './sheet-title-bar';
-import { Subtitle } from './subtitle';
-import { Text } from './text';
 
 /** The scroll offset at which a custom header no longer lies under the close button. */
 const TITLE_BAR_SCROLL_OFFSET = 130;
