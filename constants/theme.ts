@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
+import { configureFonts, DefaultTheme } from 'react-native-paper';
 import type { MD3Theme } from 'react-native-paper';
 
 import { DARK_COLORS, FONT_FAMILIES, LIGHT_COLORS } from './tokens';
@@ -10,12 +10,16 @@ const fonts = configureFonts({
   config: { fontFamily: FONT_FAMILIES.medium, fontWeight: 'normal', letterSpacing: 0 },
 });
 
-function createTheme(baseTheme: MD3Theme, colors: Colors): Theme {
+/**
+ * Both themes extend `DefaultTheme`. Paper's Babel plugin has no path for `MD3LightTheme` or
+ * `MD3DarkTheme`, so importing either one bundles every Paper component.
+ */
+function createTheme(colors: Colors): Theme {
   return {
-    ...baseTheme,
+    ...DefaultTheme,
     fonts,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       ...colors,
       primaryContainer: colors.primaryTint,
       onPrimaryContainer: colors.primaryText,
@@ -53,5 +57,5 @@ function createTheme(baseTheme: MD3Theme, colors: Colors): Theme {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_COLORS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_COLORS);
+export const LIGHT_THEME = createTheme(LIGHT_COLORS);
+export const DARK_THEME: Theme = { ...createTheme(DARK_COLORS), dark: true };
