@@ -10,16 +10,23 @@ const DEV_DIRECTORY = path.resolve(__dirname, '../../../dev');
 
 /**
  * Exports the dev entry for the browser, serves it until the process exits, and returns its URL.
- * The bundle is a development one, so that React reports its errors to the console.
+ * Only in `development` mode does React report its warnings to the console.
  */
-export async function serveWebBuild(): Promise<string> {
-  const outputDirectory = path.join(DEV_DIRECTORY, 'dist', `web-${process.env.PORT_OFFSET ?? 0}`);
+export async function serveWebBuild(
+  mode: 'development' | 'production' = 'development',
+): Promise<string> {
+  const outputDirectory = path.join(
+    DEV_DIRECTORY,
+    'dist',
+    `web-${mode}-${process.env.PORT_OFFSET ?? 0}`,
+  );
+  const modeFlags = mode === 'development' ? ['--dev'] : [];
   await promisify(execFile)(
     'npx',
-    ['expo', 'export', '--platform', 'web', '--dev', '--output-dir', outputDirectory],
+    ['expo', 'export', '--platform', 'web', ...modeFlags, '--output-dir', outputDirectory],
     {
       cwd: DEV_DIRECTORY,
-      env: { ...process.env, NODE_ENV: 'development', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+      env: { ...process.env, NODE_ENV: mode, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
     },
   );
 
