@@ -24,6 +24,8 @@ export async function createPhonePage(browser: Browser, options: BrowserContextO
     ...options,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
+  // A development bundle connects to Metro for reloads, and the exported build has no Metro.
+  await context.routeWebSocket(/\/(hot|message)$/, () => undefined);
   const page = await context.newPage();
   const session = await context.newCDPSession(page);
   await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 24 } });
