@@ -1,8 +1,9 @@
-import { createElement } from 'react';
+import { createElement, useId } from 'react';
 
 const { Portal } = jest.requireActual('@gorhom/portal');
 const { BottomSheetModal: InlineModal } = jest.requireActual('@gorhom/bottom-sheet/mock');
 
 export function BottomSheetModal(props: object) {
-  return createElement(Portal, null, createElement(InlineModal, props));
+  const key = useId();
+  return createElement(Portal, null, createElement(InlineModal, { ...props, key }));
 }
