@@ -2,8 +2,8 @@ import { createContext, useEffect, useState, useSyncExternalStore } from 'react'
 import type { PropsWithChildren } from 'react';
 
 import { countItems } from '@/domain/cart';
-import { loadCartStore } from '@/services/cart-store';
-import type { Cart, CartStore } from '@/services/cart-store';
+import { loadCartStore } from '@/services/storage/cart-store';
+import type { Cart, CartStore } from '@/services/storage/cart-store';
 
 import { useRequiredContext } from './required-context';
 import { useSession } from './session-context';

@@ -2,8 +2,8 @@ import { createContext, useEffect, useState } from 'react';
 import type { PropsWithChildren } from 'react';
 
 import { logBackgroundError } from '@/services/errors';
-import { readSavedLocation, saveLocation } from '@/services/location-storage';
-import type { DinerLocation } from '@/services/location-storage';
+import { readSavedLocation, saveLocation } from '@/services/storage/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 
 import { useRequiredContext } from './required-context';
 

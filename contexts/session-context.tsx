@@ -6,7 +6,7 @@ import { logBackgroundError } from '@/services/errors';
 import { getDinerQueryKey } from '@/services/query-client';
 import { subscribeToSession } from '@/services/session';
 import type { Session } from '@/services/session';
-import { removeOtherDinerValues } from '@/services/storage';
+import { removeOtherDinerValues } from '@/services/storage/stored-values';
 
 import { useDependencies } from './dependencies-context';
 import { useRequiredContext } from './required-context';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { Order } from '@/domain/schemas/order';
-import { readDraft, saveDraft } from '@/services/chat-storage';
 import { logBackgroundError } from '@/services/errors';
+import { readDraft, saveDraft } from '@/services/storage/chat-storage';
 
 /** Stores the unsent text of an order's chat. `draft` is undefined until the diner has typed. */
 export function useChatDraft({ id: orderId, userId }: Order) {

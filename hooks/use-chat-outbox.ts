@@ -6,9 +6,9 @@ import { useDependencies } from '@/contexts/dependencies-context';
 import type { ChatMessage, OutgoingMessage } from '@/domain/schemas/chat-message';
 import type { Order } from '@/domain/schemas/order';
 import { sendMessage } from '@/services/chat';
-import { readOutbox, saveOutbox } from '@/services/chat-storage';
 import { logBackgroundError } from '@/services/errors';
 import { getDinerQueryKey } from '@/services/query-client';
+import { readOutbox, saveOutbox } from '@/services/storage/chat-storage';
 
 /**
  * Holds each message until it appears in `deliveredMessages`. The outbox is in the query cache and

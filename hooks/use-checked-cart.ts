@@ -5,7 +5,7 @@ import { checkCartLines, isLineOrderable } from '@/domain/cart-check';
 import type { CheckedLine } from '@/domain/cart-check';
 import type { Totals } from '@/domain/schemas/cart';
 import { calculateTotals, getMinimumShortfallCents } from '@/domain/totals';
-import type { Cart } from '@/services/cart-store';
+import type { Cart } from '@/services/storage/cart-store';
 import { formatMoney } from '@/utils/format-number';
 
 import { useIsOnline } from './use-is-online';

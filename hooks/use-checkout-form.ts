@@ -12,11 +12,14 @@ import {
 import type { CheckoutChoices, CheckoutValues, OrderTime } from '@/domain/checkout-form';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { isAsapAvailable } from '@/domain/slots';
-import type { Cart } from '@/services/cart-store';
-import { readCheckoutPreferences, saveCheckoutPreferences } from '@/services/checkout-preferences';
-import type { CheckoutPreferences } from '@/services/checkout-preferences';
 import { logBackgroundError } from '@/services/errors';
 import { getDinerQueryKey } from '@/services/query-client';
+import type { Cart } from '@/services/storage/cart-store';
+import {
+  readCheckoutPreferences,
+  saveCheckoutPreferences,
+} from '@/services/storage/checkout-preferences';
+import type { CheckoutPreferences } from '@/services/storage/checkout-preferences';
 import { findChoiceBlocker } from '@/utils/order-blocker';
 
 import { useAddresses } from './use-addresses';

@@ -7,7 +7,7 @@ import { calculateDistanceMi } from '@/domain/distance';
 import type { Coordinates } from '@/domain/schemas/common';
 import { readDevicePosition, requestDevicePosition } from '@/services/device-location';
 import type { PositionFailure } from '@/services/device-location';
-import type { DinerLocation } from '@/services/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 
 /** A shorter move is within a fix's error, and does not justify a new query. */
 const MIN_MOVE_MI = 0.25;

@@ -2,8 +2,8 @@ import { onlineManager, queryOptions, useQueryClient } from '@tanstack/react-que
 
 import { useDependencies } from '@/contexts/dependencies-context';
 import { fetchMenu } from '@/services/catalog';
-import { readSavedMenu, saveMenu } from '@/services/catalog-storage';
 import type { FirebaseConnection } from '@/services/firebase';
+import { readSavedMenu, saveMenu } from '@/services/storage/catalog-storage';
 
 import { getRestaurantQueryOptions } from './use-restaurants';
 import { useSavedQuery } from './use-saved-query';

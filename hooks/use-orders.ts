@@ -11,13 +11,12 @@ import {
   fetchActiveOrders,
   fetchOrder,
   fetchOrderPage,
-  readSavedActiveOrders,
-  saveActiveOrders,
   subscribeToActiveOrders,
   subscribeToOrder,
 } from '@/services/orders';
 import type { OrderPage } from '@/services/orders';
 import { getDinerQueryKey } from '@/services/query-client';
+import { readSavedActiveOrders, saveActiveOrders } from '@/services/storage/order-storage';
 
 import { useSavedQuery } from './use-saved-query';
 

@@ -10,11 +10,14 @@ import type { CartLine } from '@/domain/schemas/cart';
 import type { Order } from '@/domain/schemas/order';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { listAddresses } from '@/services/addresses';
-import type { Cart } from '@/services/cart-store';
-import { readCheckoutPreferences, saveCheckoutPreferences } from '@/services/checkout-preferences';
-import type { CheckoutPreferences } from '@/services/checkout-preferences';
 import { logBackgroundError } from '@/services/errors';
 import { playHaptic } from '@/services/haptics';
+import type { Cart } from '@/services/storage/cart-store';
+import {
+  readCheckoutPreferences,
+  saveCheckoutPreferences,
+} from '@/services/storage/checkout-preferences';
+import type { CheckoutPreferences } from '@/services/storage/checkout-preferences';
 import { matchFulfillment } from '@/utils/reorder-fulfillment';
 import type { ReorderFulfillment } from '@/utils/reorder-fulfillment';
 

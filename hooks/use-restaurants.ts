@@ -6,13 +6,13 @@ import { useDependencies } from '@/contexts/dependencies-context';
 import type { Coordinates } from '@/domain/schemas/common';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { fetchNearbyRestaurants, fetchRestaurant } from '@/services/catalog';
+import type { FirebaseConnection } from '@/services/firebase';
 import {
   readSavedNearbyRestaurants,
   readSavedRestaurant,
   saveNearbyRestaurants,
   saveRestaurant,
-} from '@/services/catalog-storage';
-import type { FirebaseConnection } from '@/services/firebase';
+} from '@/services/storage/catalog-storage';
 
 import { useSavedQuery } from './use-saved-query';
 

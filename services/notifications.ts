@@ -10,7 +10,7 @@ import type { DeviceNotifications } from '@/types/device-notifications';
 import { logBackgroundError } from './errors';
 import type { FirebaseConnection } from './firebase';
 import { listenWithRetry } from './listener';
-import { getDinerStorageKey, readStoredValue, writeStoredValue } from './storage';
+import { getDinerStorageKey, readStoredValue, writeStoredValue } from './storage/stored-values';
 
 const RECENT_NOTIFICATION_COUNT = 10;
 const PERMISSION_STORAGE_KEY = 'notification-permission-requested';

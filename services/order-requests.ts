@@ -10,7 +10,7 @@ import type { OrderFailure, SendFailureReason } from '@/types/checkout';
 import { callFunction } from './call-function';
 import { getErrorCode, logBackgroundError } from './errors';
 import type { FirebaseConnection } from './firebase';
-import { readStoredValue, removeStoredValue, writeStoredValue } from './storage';
+import { readStoredValue, removeStoredValue, writeStoredValue } from './storage/stored-values';
 
 /** `restaurantId` and `lines` identify what to remove from the cart if the order was placed. */
 const storedRequestSchema = z.object({

@@ -11,19 +11,17 @@ import {
   where,
 } from 'firebase/firestore';
 import type { DocumentSnapshot, QuerySnapshot } from 'firebase/firestore';
-import { z } from 'zod';
 
 import { ACTIVE_ORDER_STATUSES } from '@/domain/order-status';
+import { idSchema } from '@/domain/schemas/common';
 import { orderSchema } from '@/domain/schemas/order';
 import type { Order } from '@/domain/schemas/order';
-import { idSchema } from '@/domain/schemas/common';
 import { parseQuerySnapshot, parseSnapshot } from '@/domain/snapshot';
 
 import { getErrorCode } from './errors';
 import type { FirebaseConnection } from './firebase';
 import { listenWithRetry } from './listener';
 import type { Listener } from './listener';
-import { getDinerStorageKey, readStoredValue, writeStoredValue } from './storage';
 
 export const ORDER_PAGE_SIZE = 10;
 const MAX_ACTIVE_ORDER_COUNT = 20;
@@ -116,15 +114,4 @@ export function subscribeToActiveOrders(
     parseOrders,
     listener,
   );
-}
-
-const getActiveOrdersStorageKey = (uid: string) => getDinerStorageKey(uid, 'active-orders');
-
-/** The saved copy shows the order number after a cold start without a network. */
-export function saveActiveOrders(uid: string, orders: Order[]): Promise<void> {
-  return writeStoredValue(getActiveOrdersStorageKey(uid), orders);
-}
-
-export function readSavedActiveOrders(uid: string): Promise<Order[] | undefined> {
-  return readStoredValue(getActiveOrdersStorageKey(uid), z.array(orderSchema));
 }

@@ -10,7 +10,7 @@ import { hasActiveFilter } from '@/domain/discover-filters';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useFollowDevicePosition } from '@/hooks/use-device-position';
 import { useDiscover } from '@/hooks/use-discover';
-import type { DinerLocation } from '@/services/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 import { formatCount } from '@/utils/format-number';
 
 export function DiscoverScreen() {

@@ -6,6 +6,7 @@ import { Text } from '@/components/ui/text';
 import { TextButton } from '@/components/ui/text-button';
 import { SPACING } from '@/constants/tokens';
 import { useProfile } from '@/hooks/use-profile';
+
 import { Avatar } from './avatar';
 import { ProfileSheet } from './profile-sheet';
 

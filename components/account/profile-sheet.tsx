@@ -8,6 +8,7 @@ import { formatPhone, getPhoneError, parsePhone } from '@/domain/phone';
 import type { User } from '@/domain/schemas/user';
 import { useUpdateProfile } from '@/hooks/use-profile';
 import { omitEmptyErrors } from '@/utils/form-errors';
+
 import { NameField } from './name-field';
 import { PhoneField } from './phone-field';
 

@@ -9,7 +9,7 @@ import { useCart } from '@/contexts/cart-context';
 import { countItems } from '@/domain/cart';
 import { useCheckedCart } from '@/hooks/use-checked-cart';
 import { useOpenTab } from '@/hooks/use-open-tab';
-import type { Cart } from '@/services/cart-store';
+import type { Cart } from '@/services/storage/cart-store';
 import { formatCount } from '@/utils/format-number';
 
 import { CheckoutButton } from './checkout-button';

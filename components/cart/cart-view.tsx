@@ -8,10 +8,9 @@ import { FULFILLMENT_MODES } from '@/constants/fulfillment-modes';
 import { isSlotAvailable } from '@/domain/slots';
 import { useCartCheckOnFocus, useCheckedCart } from '@/hooks/use-checked-cart';
 import { useNow } from '@/hooks/use-now';
-import type { Cart } from '@/services/cart-store';
+import type { Cart } from '@/services/storage/cart-store';
 import { describeOpenStatus } from '@/utils/format-open-status';
 import { formatTime } from '@/utils/format-time';
-
 import { CartLines } from './cart-lines';
 import { CheckoutButton } from './checkout-button';
 import { TipPicker } from './tip-picker';

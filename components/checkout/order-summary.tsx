@@ -15,7 +15,7 @@ import { useLocation } from '@/contexts/location-context';
 import { countItems, getLineKey } from '@/domain/cart';
 import { calculateDistanceMi } from '@/domain/distance';
 import { useOpenTab } from '@/hooks/use-open-tab';
-import type { Cart } from '@/services/cart-store';
+import type { Cart } from '@/services/storage/cart-store';
 import { formatStreet } from '@/utils/format-address';
 import { formatCount, formatDistance } from '@/utils/format-number';
 

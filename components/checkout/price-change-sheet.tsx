@@ -10,6 +10,7 @@ import { listRepricedLines } from '@/domain/price-change';
 import type { PriceChange } from '@/domain/price-change';
 import type { Checkout } from '@/hooks/use-checkout';
 import { useOpenTab } from '@/hooks/use-open-tab';
+
 import { PayButton } from './pay-button';
 import { PriceChangeRows } from './price-change-rows';
 

@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/tokens';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { DiscoverState } from '@/hooks/use-discover';
 import { useIsOnline } from '@/hooks/use-is-online';
-import type { DinerLocation } from '@/services/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 
 import { FilterChips } from './filter-chips';
 

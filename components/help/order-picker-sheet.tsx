@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { SelectionMark } from '@/components/ui/selection-mark';
 import { Sheet } from '@/components/ui/sheet/sheet';
 import { useOrderHistory } from '@/hooks/use-orders';
+
 import { HelpOrderRow } from './help-order-row';
 
 interface OrderPickerSheetProps {

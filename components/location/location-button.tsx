@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import type { DinerLocation } from '@/services/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 
 import { LocationSheet } from './location-sheet';
 

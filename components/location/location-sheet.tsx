@@ -12,7 +12,8 @@ import { useAddresses } from '@/hooks/use-addresses';
 import { useRequestPosition } from '@/hooks/use-device-position';
 import { useTheme } from '@/hooks/use-theme';
 import type { PositionFailure } from '@/services/device-location';
-import type { DinerLocation } from '@/services/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
+
 import { AddressSearch } from './address-search';
 import { PositionFailureBanner } from './position-failure-banner';
 

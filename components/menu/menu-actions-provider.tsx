@@ -10,6 +10,7 @@ import type { MenuItem } from '@/domain/schemas/menu';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLineActions } from '@/hooks/use-line-actions';
+
 import { ItemSheet } from './item/item-sheet';
 
 interface MenuActions {

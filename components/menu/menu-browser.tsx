@@ -7,6 +7,7 @@ import type { MenuCategory } from '@/domain/schemas/menu';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { createThemedStyles } from '@/hooks/use-theme';
+
 import { CategoryBar } from './category-bar';
 import { CoverPhoto } from './cover-photo';
 import { MenuList } from './menu-list';

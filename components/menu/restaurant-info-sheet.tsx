@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/sheet/sheet';
 import { formatPhone } from '@/domain/phone';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { useContactActions } from '@/hooks/use-contact-actions';
+
 import { WeeklyHours } from './weekly-hours';
 
 interface RestaurantInfoSheetProps {

@@ -3,8 +3,8 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { RefreshControl } from 'react-native';
 
-import { readSavedMenu, saveNearbyRestaurants } from '@/services/catalog-storage';
-import type { DinerLocation } from '@/services/location-storage';
+import { readSavedMenu, saveNearbyRestaurants } from '@/services/storage/catalog-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 import { buildDailyHours } from '@/test/support/catalog-builders';
 import { buildRestaurantsAround } from '@/test/support/location-builders';
 

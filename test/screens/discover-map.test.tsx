@@ -2,8 +2,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { NativeMapView } from '@/components/adapters/native-map-view';
 import type { Coordinates } from '@/domain/schemas/common';
-import { saveNearbyRestaurants } from '@/services/catalog-storage';
-import type { DinerLocation } from '@/services/location-storage';
+import { saveNearbyRestaurants } from '@/services/storage/catalog-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 import { buildRestaurantsAround, offsetCoordinates } from '@/test/support/location-builders';
 
 import { pressButton, pressControl } from './support/controls';

@@ -7,7 +7,7 @@ import type { NotificationRecorder } from '@/dev/stand-ins/notification-recorder
 import type { DinerNotification } from '@/domain/schemas/notification';
 import type { Order } from '@/domain/schemas/order';
 import { createPushSender } from '@/functions/src/messaging/push-sender';
-import { listStoredKeys } from '@/services/storage';
+import { listStoredKeys } from '@/services/storage/stored-values';
 import type { TestAccount } from '@/test/support/accounts';
 import { buildOrder, writeOrder } from '@/test/support/order-builders';
 

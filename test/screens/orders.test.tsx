@@ -3,8 +3,8 @@ import { subDays } from 'date-fns/subDays';
 
 import type { MenuItem } from '@/domain/schemas/menu';
 import type { Order } from '@/domain/schemas/order';
-import { loadCartStore } from '@/services/cart-store';
 import { fetchOrderPage, ORDER_PAGE_SIZE } from '@/services/orders';
+import { loadCartStore } from '@/services/storage/cart-store';
 import { createAccount } from '@/test/support/accounts';
 import {
   buildCartLine,

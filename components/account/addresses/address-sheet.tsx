@@ -14,6 +14,7 @@ import type { Address } from '@/domain/schemas/address';
 import { useAddresses, useSaveAddress } from '@/hooks/use-addresses';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useProfile } from '@/hooks/use-profile';
+
 import { AddressFields } from './address-fields';
 import { DeleteAddressSheet } from './delete-address-sheet';
 

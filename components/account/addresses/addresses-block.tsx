@@ -8,6 +8,7 @@ import { SectionHeader } from '@/components/ui/section-header';
 import { TextButton } from '@/components/ui/text-button';
 import type { Address } from '@/domain/schemas/address';
 import { useAddresses } from '@/hooks/use-addresses';
+
 import { AddressRow } from './address-row';
 import { AddressSheet } from './address-sheet';
 

@@ -6,6 +6,7 @@ import { useDependencies } from '@/contexts/dependencies-context';
 import { parseCardInput } from '@/domain/card';
 import type { CardInput } from '@/domain/card';
 import { useAddCard } from '@/hooks/use-payment-methods';
+
 import { CardFields } from './card-fields';
 import { Footnote } from './footnote';
 

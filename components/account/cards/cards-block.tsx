@@ -9,6 +9,7 @@ import { TextButton } from '@/components/ui/text-button';
 import type { PaymentMethod } from '@/domain/schemas/payment-method';
 import { useNow } from '@/hooks/use-now';
 import { usePaymentMethods } from '@/hooks/use-payment-methods';
+
 import { AddCardSheet } from './add-card-sheet';
 import { CardRow } from './card-row';
 import { CardSheet } from './card-sheet';

@@ -18,6 +18,7 @@ import { useNow } from '@/hooks/use-now';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDistance } from '@/utils/format-number';
 import { describeOpenStatus } from '@/utils/format-open-status';
+
 import { OpenStatusText } from '../open-status-text';
 import { RestaurantLink } from '../restaurant-link';
 

@@ -19,6 +19,7 @@ import type { MenuItem } from '@/domain/schemas/menu';
 import { calculateLineCents } from '@/domain/totals';
 import { formatMoney } from '@/utils/format-number';
 import { formatGroupError } from '@/utils/format-option-rule';
+
 import { ItemHeader } from './item-header';
 import { OptionGroupSection } from './option-group-section';
 import { useOptionSelection } from './use-option-selection';

@@ -7,6 +7,7 @@ import { Tag } from '@/components/ui/tag';
 import { isGroupValid } from '@/domain/options';
 import type { OptionGroup } from '@/domain/schemas/menu';
 import { formatPickRule } from '@/utils/format-option-rule';
+
 import { OptionRow } from './option-row';
 import type { OptionToggle } from './use-option-selection';
 

@@ -8,6 +8,7 @@ import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import type { MenuOption, OptionGroup } from '@/domain/schemas/menu';
 import { playHaptic } from '@/services/haptics';
 import { formatPriceDelta } from '@/utils/format-number';
+
 import type { OptionToggle } from './use-option-selection';
 
 interface OptionRowProps {

@@ -6,6 +6,7 @@ import type { IconSource } from '@/components/ui/icon';
 import { IconCircle } from '@/components/ui/icon-circle';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
+
 import { SheetFrame } from './sheet-frame';
 
 interface ConfirmSheetProps {

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { useIsOnline } from '@/hooks/use-is-online';
+
 import { Sheet } from './sheet';
 
 interface FormSheetProps {

@@ -10,6 +10,7 @@ import { RADII, SPACING } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
 import { createThemedStyles } from '@/hooks/use-theme';
+
 import { SheetModal } from './sheet-modal';
 import { CoverableView, useSheetStack } from './sheet-provider';
 import { useFocusedInputScroll } from './use-focused-input-scroll';

@@ -8,6 +8,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { SheetPhaseContext } from '@/components/ui/text-input';
 import { DURATIONS_MS } from '@/constants/tokens';
 import { useAndroidBack } from '@/hooks/use-android-back';
+
 import { DisableableView } from './disableable-view';
 import type { DisableableViewHandle } from './disableable-view';
 import { SheetBackdrop } from './sheet-backdrop';

@@ -7,6 +7,7 @@ import { Platform } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { UiProvider } from '@/components/ui/ui-provider';
 import { pressHardwareBack } from '@/test/screens/support/device';
+
 import { Sheet } from './sheet';
 
 const Stack = createNativeStackNavigator();

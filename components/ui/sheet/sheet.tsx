@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Subtitle } from '@/components/ui/subtitle';
 import { Text } from '@/components/ui/text';
 import { SPACING } from '@/constants/tokens';
+
 import { ConfirmSheet } from './confirm-sheet';
 import { SheetFrame } from './sheet-frame';
 import type { SheetContentProps } from './sheet-frame';

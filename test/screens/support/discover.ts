@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Restaurant } from '@/domain/schemas/restaurant';
-import type { DinerLocation } from '@/services/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 import { buildMenuCategory, buildRestaurant } from '@/test/support/catalog-builders';
 import { writeRestaurant } from '@/test/support/catalog-writer';
 import { createIsolatedCoordinates, offsetCoordinates } from '@/test/support/location-builders';

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { FulfillmentMode, NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import type { Restaurant } from '@/domain/schemas/restaurant';
-import { loadCartStore } from '@/services/cart-store';
+import { loadCartStore } from '@/services/storage/cart-store';
 import {
   buildMenuCategory,
   buildMenuItem,

@@ -8,8 +8,8 @@ import { Root } from '@/app/root';
 import { createDevDependencies } from '@/dev/app-dependencies';
 import { getPorts } from '@/dev/ports';
 import { createNotificationRecorder } from '@/dev/stand-ins/notification-recorder';
-import { saveLocation } from '@/services/location-storage';
-import type { DinerLocation } from '@/services/location-storage';
+import { saveLocation } from '@/services/storage/location-storage';
+import type { DinerLocation } from '@/services/storage/location-storage';
 import type { AppDependencies } from '@/types/dependencies';
 
 import { emitNetworkState, getDeviceTime, isDeviceOnline } from './device';

@@ -5,7 +5,7 @@ import type { DemoRestaurant } from '@/dev/demo/demo-catalog';
 import { findByName } from '@/dev/demo/find-by-name';
 import { buildLine } from '@/dev/demo/past-orders';
 import { MAX_LINE_QUANTITY } from '@/domain/limits';
-import type { Cart } from '@/services/cart-store';
+import type { Cart } from '@/services/storage/cart-store';
 import {
   buildCartLine,
   buildMenuCategory,

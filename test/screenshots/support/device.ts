@@ -7,8 +7,8 @@ import type { Page } from 'playwright-core';
 import { getPorts } from '@/dev/ports';
 import { LOOPBACK_HOST } from '@/dev/urls';
 import type { Coordinates } from '@/domain/schemas/common';
-import type { Cart } from '@/services/cart-store';
-import type { DinerLocation } from '@/services/location-storage';
+import type { Cart } from '@/services/storage/cart-store';
+import type { DinerLocation } from '@/services/storage/location-storage';
 import type { TestAccount } from '@/test/support/accounts';
 
 import { DEVICE_TIME } from './device-time';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { getDinerStorageKey, readStoredValue, writeStoredValue } from './storage';
+import { getDinerStorageKey, readStoredValue, writeStoredValue } from './stored-values';
 
 /** The vehicle and the address of the diner's last checkout. */
 const preferencesSchema = z.object({

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
-import { logBackgroundError } from './errors';
-import { listStoredKeys, readStoredValue, removeStoredValue, writeStoredValue } from './storage';
+import { logBackgroundError } from '@/services/errors';
+
+import {
+  listStoredKeys,
+  readStoredValue,
+  removeStoredValue,
+  writeStoredValue,
+} from './stored-values';
 
 /** Android cannot read back a value above about 2 MB. */
 export const MAX_ENTRY_BYTES = 1_500_000;

@@ -19,9 +19,9 @@ import type { CartLine, FulfillmentMode, NamedCartLine, Tip } from '@/domain/sch
 import { dateSchema, makeOptional } from '@/domain/schemas/common';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
 import type { Restaurant } from '@/domain/schemas/restaurant';
+import { logBackgroundError } from '@/services/errors';
 
-import { logBackgroundError } from './errors';
-import { readStoredValue, writeStoredValue } from './storage';
+import { readStoredValue, writeStoredValue } from './stored-values';
 
 const STORAGE_KEY = 'cart';
 

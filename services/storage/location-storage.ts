@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { coordinatesSchema } from '@/domain/schemas/common';
 
-import { readStoredValue, writeStoredValue } from './storage';
+import { readStoredValue, writeStoredValue } from './stored-values';
 
 const LOCATION_KEY = 'location';
 

@@ -6,6 +6,7 @@ import { menuCategorySchema } from '@/domain/schemas/menu';
 import type { MenuCategory } from '@/domain/schemas/menu';
 import { restaurantSchema } from '@/domain/schemas/restaurant';
 import type { Restaurant } from '@/domain/schemas/restaurant';
+import { logBackgroundError } from '@/services/errors';
 
 import {
   countWithinByteLimit,
@@ -14,8 +15,7 @@ import {
   readCachedValue,
   writeCachedValue,
 } from './bounded-cache';
-import { logBackgroundError } from './errors';
-import { readStoredValue, writeStoredValue } from './storage';
+import { readStoredValue, writeStoredValue } from './stored-values';
 
 /** Outside the bounded cache, so that no number of visited menus evicts it. */
 const NEARBY_RESTAURANTS_KEY = 'nearby-restaurants';

@@ -8,7 +8,7 @@ import {
   readStoredValue,
   removeStoredValue,
   writeStoredValue,
-} from './storage';
+} from './stored-values';
 
 const outboxSchema = z.array(chatMessageSchema.pick({ id: true, text: true }));
 
