@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 
-import { backend } from '@/test/screens/support/backend';
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import { devConsole, waitForKitchenOrder } from '@/test/support/dev-servers';
 import { saveTestCard } from '@/test/support/saved-cards';
 

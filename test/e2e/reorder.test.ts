@@ -1,8 +1,8 @@
 import { subDays } from 'date-fns/subDays';
 
 import { getDemoId } from '@/dev/demo/demo-id';
-import { backend } from '@/test/screens/support/backend';
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import { buildCartLine, buildMenuItem, buildRestaurant } from '@/test/support/catalog-builders';
 import { devConsole } from '@/test/support/dev-servers';
 import { buildOrder, writeOrder } from '@/test/support/order-builders';

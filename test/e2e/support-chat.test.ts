@@ -1,9 +1,8 @@
-import { backend } from '@/test/screens/support/backend';
-import { createDinerWithOrder } from '@/test/screens/support/orders';
+import { backend } from '@/test/support/backend';
 import { listChatTexts } from '@/test/support/chat-messages';
 import { DEV_URLS, devConsole } from '@/test/support/dev-servers';
+import { createDinerWithOrder } from '@/test/support/diner-orders';
 import { waitUntil } from '@/test/support/wait-until';
-
 import { openApp } from './support/open-app';
 import { fillFields, pressButton, signInWithPassword } from './support/steps';
 

@@ -8,11 +8,11 @@ import { getDinerQueryKey } from '@/services/query-client';
 import { APPROVED_CARD_NUMBER } from '@/test/fakes/test-cards';
 import { createAccount } from '@/test/support/accounts';
 import type { TestAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import { buildCartLine } from '@/test/support/catalog-builders';
 import { buildOrder, buildOrderRequest, writeOrder } from '@/test/support/order-builders';
 import { saveTestCard } from '@/test/support/saved-cards';
 
-import { backend } from './support/backend';
 import { fillFields, pressButton, pressControl } from './support/controls';
 import { SATAY, storeCart, writeMenu } from './support/menu';
 import { dropRequest, dropResponse, interceptCalls, restoreCalls } from './support/network';

@@ -1,23 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
 import { createAccount } from '@/test/support/accounts';
-import { TEST_DELIVERY_ADDRESS } from '@/test/support/order-builders';
+import { backend } from '@/test/support/backend';
+import { saveTestAddress } from '@/test/support/saved-addresses';
 
-import { backend } from './support/backend';
 import { fillFields, pressButton } from './support/controls';
 import { renderApp, setOnline } from './support/render-app';
 
-const SAVED_ADDRESS = { ...TEST_DELIVERY_ADDRESS, label: 'Home', lat: 45.5, lng: -122.69 };
-
-/** Opens the sheet to edit `savedAddress`, or to add an address. */
-async function openAddressSheet(savedAddress?: typeof SAVED_ADDRESS) {
+/** Opens the sheet to edit the saved address, or to add the first one. */
+async function openAddressSheet({ hasSavedAddress = false } = {}) {
   const account = await createAccount(backend);
   const profileReference = backend.firestore.doc(`users/${account.id}`);
   const addresses = profileReference.collection('addresses');
-  if (savedAddress) await addresses.add({ ...savedAddress, userId: account.id });
+  if (hasSavedAddress) await saveTestAddress(backend.firestore, account.id);
   await renderApp({ account, path: 'account' });
   await screen.findByText(account.name);
-  await pressButton(savedAddress ? /^Home, / : 'Add address');
+  await pressButton(hasSavedAddress ? /^Home, / : 'Add address');
 
   const listAddresses = async () => (await addresses.get()).docs.map((document) => document.data());
   return { profileReference, listAddresses };
@@ -62,7 +60,7 @@ test.each([
 });
 
 test('replaces an edited address and geocodes its new ZIP', async () => {
-  const { listAddresses } = await openAddressSheet(SAVED_ADDRESS);
+  const { listAddresses } = await openAddressSheet({ hasSavedAddress: true });
 
   await fillFields({ Apartment: '', 'ZIP code': '78701' });
   await pressButton('Save address');
@@ -72,7 +70,7 @@ test('replaces an edited address and geocodes its new ZIP', async () => {
 });
 
 test('deletes an address after a confirmation', async () => {
-  const { listAddresses } = await openAddressSheet(SAVED_ADDRESS);
+  const { listAddresses } = await openAddressSheet({ hasSavedAddress: true });
 
   await pressButton('Delete address');
   await pressButton('Delete');

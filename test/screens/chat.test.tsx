@@ -3,11 +3,11 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_CHAT_MESSAGE_LENGTH } from '@/domain/limits';
 import { runOnlineWrite } from '@/services/online-write';
 import type * as OnlineWrite from '@/services/online-write';
+import { backend } from '@/test/support/backend';
 import { listChatTexts, writeChatMessage } from '@/test/support/chat-messages';
+import { createDinerWithOrder } from '@/test/support/diner-orders';
 
-import { backend } from './support/backend';
 import { pressButton } from './support/controls';
-import { createDinerWithOrder } from './support/orders';
 import { renderApp, setOnline } from './support/render-app';
 
 jest.mock('@/constants/chat', () => ({ MESSAGE_PAGE_SIZE: 3 }));

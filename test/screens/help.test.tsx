@@ -5,10 +5,10 @@ import { Linking } from 'react-native';
 
 import type { Order } from '@/domain/schemas/order';
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import { buildRestaurant } from '@/test/support/catalog-builders';
 import { buildOrder, writeOrder } from '@/test/support/order-builders';
 
-import { backend } from './support/backend';
 import { pressButton, pressControl } from './support/controls';
 import { renderApp } from './support/render-app';
 

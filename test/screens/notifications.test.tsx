@@ -9,10 +9,10 @@ import type { Order } from '@/domain/schemas/order';
 import { createPushSender } from '@/functions/src/messaging/push-sender';
 import { listStoredKeys } from '@/services/storage/stored-values';
 import type { TestAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
+import { createDinerWithOrder, updateOrder } from '@/test/support/diner-orders';
 import { buildOrder, writeOrder } from '@/test/support/order-builders';
 
-import { backend } from './support/backend';
-import { createDinerWithOrder, updateOrder } from './support/orders';
 import { closeApp, renderApp } from './support/render-app';
 
 const pushSender = createPushSender(backend.firestore, () => new Date());

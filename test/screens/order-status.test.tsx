@@ -5,12 +5,13 @@ import { AccessibilityInfo } from 'react-native';
 import { getDemoId } from '@/dev/demo/demo-id';
 import type { Order } from '@/domain/schemas/order';
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import { buildCartLine, buildMenuItem } from '@/test/support/catalog-builders';
 import { devConsole } from '@/test/support/dev-servers';
+import { createDinerWithOrder, updateOrder } from '@/test/support/diner-orders';
 
-import { backend } from './support/backend';
 import { pressButton } from './support/controls';
-import { createDinerWithOrder, updateOrder } from './support/orders';
+import { dropRequest, interceptCalls } from './support/network';
 import { renderApp, setOnline } from './support/render-app';
 
 async function openOrder(overrides: Partial<Order> = {}) {
@@ -93,7 +94,7 @@ describe('curbside', () => {
 
   test('says so when "I’m here" does not reach the server', async () => {
     await openOrder({ mode: 'curbside', status: 'ready' });
-    jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('Network request failed'));
+    interceptCalls('markArrived', dropRequest);
 
     await pressButton('I’m here');
 

@@ -6,6 +6,7 @@ import type { Order } from '@/domain/schemas/order';
 import { fetchOrderPage, ORDER_PAGE_SIZE } from '@/services/orders';
 import { loadCartStore } from '@/services/storage/cart-store';
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import {
   buildCartLine,
   buildMenuCategory,
@@ -14,12 +15,12 @@ import {
   buildRestaurant,
 } from '@/test/support/catalog-builders';
 import { writeRestaurant } from '@/test/support/catalog-writer';
-import { buildOrder, TEST_DELIVERY_ADDRESS, writeOrder } from '@/test/support/order-builders';
+import { createDinerWithOrder, updateOrder } from '@/test/support/diner-orders';
+import { buildOrder, writeOrder } from '@/test/support/order-builders';
+import { saveTestAddress } from '@/test/support/saved-addresses';
 
-import { backend } from './support/backend';
 import { pressButton } from './support/controls';
 import { SATAY, writeMenu } from './support/menu';
-import { createDinerWithOrder, updateOrder } from './support/orders';
 import { renderApp, setOnline } from './support/render-app';
 
 const REMOTE_COORDINATES = { lat: 20, lng: -130 };
@@ -66,8 +67,7 @@ async function saveOtherCart() {
 
 /** Saves an address whose id is its label. */
 function writeAddress(uid: string, label: string) {
-  const address = { ...TEST_DELIVERY_ADDRESS, ...REMOTE_COORDINATES, label };
-  return backend.firestore.doc(`users/${uid}/addresses/${label}`).create(address);
+  return saveTestAddress(backend.firestore, uid, { ...REMOTE_COORDINATES, id: label, label });
 }
 
 const readCart = async () => (await loadCartStore()).getCart();

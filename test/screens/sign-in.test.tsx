@@ -4,10 +4,10 @@ import { screen } from '@testing-library/react-native';
 import { addSeconds } from 'date-fns/addSeconds';
 
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import { buildCartLine } from '@/test/support/catalog-builders';
 import { waitForSignInCode } from '@/test/support/sign-in-codes';
 
-import { backend } from './support/backend';
 import { fillFields, pressButton } from './support/controls';
 import { pressHardwareBack, setDeviceTime } from './support/device';
 import { SATAY, storeCart, writeMenu } from './support/menu';

@@ -3,10 +3,10 @@ import { screen, userEvent, within } from '@testing-library/react-native';
 import { googlePayStandIn } from '@/dev/stand-ins/google-pay';
 import { DECLINED_CARD_NUMBER, TIMEOUT_CARD_NUMBER } from '@/test/fakes/test-cards';
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import { saveTestCard } from '@/test/support/saved-cards';
 import { waitUntil } from '@/test/support/wait-until';
 
-import { backend } from '../support/backend';
 import { fillFields, pressButton } from '../support/controls';
 import { createScenario } from './scenario';
 import type { Scenario } from './scenario';

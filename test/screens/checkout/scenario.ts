@@ -1,5 +1,3 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Address } from '@/domain/schemas/address';
 import type { FulfillmentMode } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
@@ -10,6 +8,7 @@ import { startFakeRestaurant } from '@/test/fakes/fake-restaurant';
 import type { FakeRestaurant } from '@/test/fakes/fake-restaurant';
 import { storeCart } from '@/test/screens/support/menu';
 import { createAccount } from '@/test/support/accounts';
+import { backend } from '@/test/support/backend';
 import {
   buildCartLine,
   buildMenuCategory,
@@ -18,10 +17,9 @@ import {
 } from '@/test/support/catalog-builders';
 import { writeRestaurant, writeWebhook } from '@/test/support/catalog-writer';
 import { devConsole } from '@/test/support/dev-servers';
+import { saveTestAddress } from '@/test/support/saved-addresses';
 import { saveTestCard } from '@/test/support/saved-cards';
 import type { TestCard } from '@/test/support/saved-cards';
-
-import { backend } from '../support/backend';
 
 const { firestore } = backend;
 
@@ -81,8 +79,7 @@ export async function createScenario(options: ScenarioOptions = {}) {
   }
 
   function writeAddress(overrides: Partial<Address>) {
-    const address = { ...IN_RANGE_ADDRESS, id: randomUUID(), ...overrides };
-    return firestore.doc(`users/${account.id}/addresses/${address.id}`).create(address);
+    return saveTestAddress(firestore, account.id, { ...IN_RANGE_ADDRESS, ...overrides });
   }
 
   async function listOrders() {

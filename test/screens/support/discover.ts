@@ -2,11 +2,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import type { DinerLocation } from '@/services/storage/location-storage';
+import { backend } from '@/test/support/backend';
 import { buildMenuCategory, buildRestaurant } from '@/test/support/catalog-builders';
 import { writeRestaurant } from '@/test/support/catalog-writer';
 import { createIsolatedCoordinates, offsetCoordinates } from '@/test/support/location-builders';
 
-import { backend } from './backend';
 import { fillFields, pressButton } from './controls';
 
 export function createIsolatedLocation(): DinerLocation {

@@ -4,6 +4,7 @@ import type { FulfillmentMode, NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import type { Restaurant } from '@/domain/schemas/restaurant';
 import { loadCartStore } from '@/services/storage/cart-store';
+import { backend } from '@/test/support/backend';
 import {
   buildMenuCategory,
   buildMenuItem,
@@ -13,7 +14,6 @@ import {
 } from '@/test/support/catalog-builders';
 import { writeRestaurant } from '@/test/support/catalog-writer';
 
-import { backend } from './backend';
 import { renderApp } from './render-app';
 
 export const TOFU = buildMenuOption({ name: 'Tofu' });

@@ -1,9 +1,8 @@
 import type { Order } from '@/domain/schemas/order';
 import type { Restaurant } from '@/domain/schemas/restaurant';
-import { createAccount } from '@/test/support/accounts';
-import { buildOrder, writeOrder } from '@/test/support/order-builders';
-
+import { createAccount } from './accounts';
 import { backend } from './backend';
+import { buildOrder, writeOrder } from './order-builders';
 
 /** Creates a new diner with one order. */
 export async function createDinerWithOrder(
