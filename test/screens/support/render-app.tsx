@@ -73,10 +73,10 @@ export async function closeApp() {
 function createTestDependencies() {
   const dependencies = createDevDependencies('127.0.0.1', getPorts());
 
-  // A finite gcTime starts timers that keep Jest from exiting.
+  // A finite gcTime and a retry delay start timers that keep Jest from exiting.
   const { queries, mutations } = dependencies.queryClient.getDefaultOptions();
   dependencies.queryClient.setDefaultOptions({
-    queries: { ...queries, gcTime: Infinity },
+    queries: { ...queries, gcTime: Infinity, retryDelay: 0 },
     mutations: { ...mutations, gcTime: Infinity },
   });
 
