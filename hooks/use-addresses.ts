@@ -11,7 +11,7 @@ import { useSession } from '@/contexts/session-context';
 import { createAddress, isZipComplete } from '@/domain/address-form';
 import type { AddressFormValues } from '@/domain/address-form';
 import type { Address } from '@/domain/schemas/address';
-import { deleteAddress, listAddresses, saveAddress } from '@/services/addresses';
+import { deleteAddress, fetchAddresses, saveAddress } from '@/services/addresses';
 import { callFunction } from '@/services/call-function';
 import type { FirebaseConnection } from '@/services/firebase';
 import { getDinerQueryKey } from '@/services/query-client';
@@ -39,7 +39,7 @@ export function useAddresses() {
 
   return useQuery({
     queryKey: getAddressesQueryKey(uid),
-    queryFn: uid ? () => listAddresses(connection, uid) : skipToken,
+    queryFn: uid ? () => fetchAddresses(connection, uid) : skipToken,
     select: sortByLabel,
   });
 }

@@ -9,7 +9,7 @@ import { getLineKey } from '@/domain/cart';
 import type { CartLine } from '@/domain/schemas/cart';
 import type { Order } from '@/domain/schemas/order';
 import type { Restaurant } from '@/domain/schemas/restaurant';
-import { listAddresses } from '@/services/addresses';
+import { fetchAddresses } from '@/services/addresses';
 import { logBackgroundError } from '@/services/errors';
 import { playHaptic } from '@/services/haptics';
 import type { Cart } from '@/services/storage/cart-store';
@@ -70,7 +70,7 @@ export function useReorder(order: Order) {
     mutationFn: async () => {
       const [{ restaurant }, addresses, preferences] = await Promise.all([
         fetchCurrentMenu(order.restaurantId),
-        order.mode === 'delivery' ? listAddresses(connection, order.userId) : [],
+        order.mode === 'delivery' ? fetchAddresses(connection, order.userId) : [],
         readCheckoutPreferences(order.userId),
       ]);
       return (

@@ -11,7 +11,7 @@ function getAddressCollection({ firestore }: FirebaseConnection, uid: string) {
   return collection(firestore, 'users', uid, 'addresses');
 }
 
-export async function listAddresses(
+export async function fetchAddresses(
   connection: FirebaseConnection,
   uid: string,
 ): Promise<Address[]> {

@@ -22,7 +22,7 @@ export function OrderSelection({ order, onSelect }: OrderSelectionProps) {
   const history = useOrderHistory();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
 
-  if (!order && history.isLoading) return <OrderSkeleton />;
+  if (!order && history.isLoading) return <OrderRowSkeleton />;
   if (!order && history.isError) {
     return (
       <Banner
@@ -57,7 +57,7 @@ export function OrderSelection({ order, onSelect }: OrderSelectionProps) {
   );
 }
 
-function OrderSkeleton() {
+function OrderRowSkeleton() {
   return (
     <>
       <Divider spacing={SPACING.sm} />

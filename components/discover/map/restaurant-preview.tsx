@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import chevronRightIcon from '@iconify-icons/mdi/chevron-right';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ViewProps } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { RestaurantPhoto } from '@/components/ui/restaurant-photo';
 import { SheetBackground } from '@/components/ui/sheet/sheet-background';
+import { SheetHandle } from '@/components/ui/sheet/sheet-handle';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { FULFILLMENT_MODES } from '@/constants/fulfillment-modes';
@@ -15,7 +16,6 @@ import { listOfferedModes } from '@/domain/fulfillment';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useNow } from '@/hooks/use-now';
-import { createThemedStyles } from '@/hooks/use-theme';
 import { formatDistance } from '@/utils/format-number';
 import { describeOpenStatus } from '@/utils/format-open-status';
 
@@ -32,7 +32,6 @@ interface RestaurantPreviewProps extends Pick<ViewProps, 'onLayout'> {
 
 /** A sheet that is not modal, so that the map stays usable above it. */
 export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPreviewProps) {
-  const styles = useStyles();
   const { restaurant, distanceMi } = result;
   const status = describeOpenStatus(restaurant, useNow());
 
@@ -52,7 +51,7 @@ export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPrevi
       onClose={onClose}
     >
       <BottomSheetView onLayout={onLayout}>
-        <View style={styles.handle} />
+        <SheetHandle />
         <RestaurantLink
           result={result}
           statusTexts={[status.label, status.detail]}
@@ -80,25 +79,18 @@ export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPrevi
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   background: { boxShadow: SHADOWS.bar },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginTop: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.handle,
-  },
   card: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
+    marginTop: SPACING.md,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.lg,
   },
   photo: { borderRadius: RADII.control },
   details: { flex: 1, gap: 2, marginLeft: SPACING.md },
   tags: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs, marginTop: SPACING.xs },
-}));
+});

@@ -1,7 +1,7 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,8 +9,8 @@ import { BottomBar } from '@/components/ui/bottom-bar';
 import { RADII, SPACING } from '@/constants/tokens';
 import { useAnnouncement } from '@/hooks/use-announcement';
 import { useLayoutHeight } from '@/hooks/use-layout-height';
-import { createThemedStyles } from '@/hooks/use-theme';
 
+import { SheetHandle } from './sheet-handle';
 import { SheetModal } from './sheet-modal';
 import { CoverableView, useSheetStack } from './sheet-provider';
 import { useFocusedInputScroll } from './use-focused-input-scroll';
@@ -51,7 +51,6 @@ export function SheetFrame({
   onScroll,
   ...modalProps
 }: SheetFrameProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const topInset = Math.max(insets.top + SPACING.sm, SPACING.xl);
   const [headerHeight, handleHeaderLayout] = useLayoutHeight();
@@ -99,13 +98,13 @@ export function SheetFrame({
           )}
         </View>
         {overlay}
-        <View style={styles.handle} />
+        <SheetHandle />
       </CoverableView>
     </SheetModal>
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   dialog: {
     flex: 1,
     overflow: 'hidden',
@@ -113,13 +112,4 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADII.block,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
-  handle: {
-    position: 'absolute',
-    top: SPACING.sm,
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    borderRadius: RADII.pill,
-    backgroundColor: colors.handle,
-  },
-}));
+});
