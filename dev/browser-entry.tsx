@@ -3,6 +3,7 @@ import './browser.css';
 
 import { registerRootComponent } from 'expo';
 import { browserLocalPersistence } from 'firebase/auth';
+import { terminate } from 'firebase/firestore';
 import { AccessibilityInfo, Dimensions, TextInput } from 'react-native';
 
 import { Root } from '@/app/root';
@@ -34,5 +35,10 @@ const dependencies: AppDependencies = {
   MapView: (props) => <BrowserMapView {...props} basemapUrl={basemapUrl} />,
   notifications: createNotificationRecorder(),
 };
+
+// The Firestore emulator keeps serving the listeners of a closed page, and slows down with each.
+window.addEventListener('pagehide', (event) => {
+  if (!event.persisted) void terminate(dependencies.connection.firestore);
+});
 
 registerRootComponent(() => <Root dependencies={dependencies} />);

@@ -96,7 +96,7 @@ export const APP_WIDE_SCENARIOS: ScenarioTable = {
     }
     await scrollContent(page, 2000);
     await captureState('menu', EXTREME_ITEM.name);
-    await pressButton(page, `Add ${EXTREME_ITEM.name}`);
+    await pressButton(page, new RegExp(`^Add ${EXTREME_ITEM.name}`));
     await captureState('item', 'Accompaniments');
     await pressButton(page, 'Close');
     await pressButton(page, /^Checkout/);
