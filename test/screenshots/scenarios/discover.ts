@@ -29,7 +29,7 @@ export const DISCOVER_SCENARIOS: ScenarioTable = {
     await launchApp(page, '/', { coordinates: null });
     await captureState('default', 'No hidden fees');
     await pressButton(page, 'Continue');
-    await captureState('denied', 'Where should we look?');
+    await captureState('denied', 'Use current location');
     await fillFields(page, { 'Address or ZIP': '00000' });
     await pressButton(page, 'Find restaurants');
     await captureState('not-found', 'Address not found');
@@ -49,7 +49,7 @@ export const DISCOVER_SCENARIOS: ScenarioTable = {
     await launchApp(page, '/');
     await captureState('list', BASIL_CARD_NAME);
     await pressButton(page, /Change location$/);
-    await captureState('location-sheet', 'Where should we look?');
+    await captureState('location-sheet', 'Use current location');
     await pressButton(page, 'Close');
     await page.getByRole('checkbox', { name: 'Thai' }).click();
     await captureState('filtered', '2 restaurants');
