@@ -11,6 +11,7 @@ export async function waitUntilSettled(page: Page): Promise<void> {
     const tracker = {
       requiredFrameCount,
       frameCount: 0,
+      isTimerPending: false,
       observer: new MutationObserver((records) => {
         const elements = records.map((record) => record.target as Element);
         if (elements.some((element) => !element.closest('[role=progressbar]'))) {
@@ -30,7 +31,13 @@ export async function waitUntilSettled(page: Page): Promise<void> {
     const isTransitioning = document
       .getAnimations()
       .some((animation) => animation instanceof CSSTransition);
-    tracker.frameCount = isImageLoading || isTransitioning ? 0 : tracker.frameCount + 1;
+    if (isImageLoading || isTransitioning) tracker.frameCount = 0;
+
+    // `onLayout` runs in a timer, so a frame counts only after the previous frame's timers have run.
+    if (tracker.isTimerPending) return false;
+    tracker.isTimerPending = true;
+    setTimeout(() => (tracker.isTimerPending = false));
+    tracker.frameCount += 1;
     return tracker.frameCount >= tracker.requiredFrameCount;
   }, trackerHandle);
 
