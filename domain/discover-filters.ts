@@ -7,7 +7,7 @@ import { createSearchMatcher, normalizeSearchText } from './search';
 
 export interface DiscoverFilters {
   searchText: string;
-  /** A restaurant matches when it has any of these. */
+  /** A restaurant matches when it has at least one of these. */
   cuisines: string[];
   isOpenNow: boolean;
 }

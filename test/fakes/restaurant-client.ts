@@ -12,7 +12,7 @@ interface RestaurantClientOptions {
   getNow?: () => Date;
 }
 
-/** Returns the sending half of the fake restaurant: it signs messages as any of its restaurants. */
+/** Returns a client that signs each message with the fake server's secret for its restaurant. */
 export function createRestaurantClient(options: RestaurantClientOptions) {
   const { functionsUrl, getNow = () => new Date() } = options;
 
