@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { checkCartLines, isLineOrderable } from '@/domain/cart-check';
 import type { CheckedLine } from '@/domain/cart-check';
@@ -74,13 +74,18 @@ export function useCheckedCart(cart: Cart): CheckedCart {
   };
 }
 
-/** Refetches the cart's restaurant and menu each time the screen gains focus. */
-export function useCartCheckOnFocus({ refresh }: CheckedCart): void {
+/**
+ * Refetches the cart's restaurant and menu each time the screen gains focus. `isMenuCurrent` skips
+ * the refetch on mount.
+ */
+export function useCartCheckOnFocus({ refresh }: CheckedCart, isMenuCurrent = false): void {
   const isFocused = useIsFocused();
   const refreshCart = useEffectEvent(refresh);
+  const isMenuCurrentRef = useRef(isMenuCurrent);
 
   useEffect(() => {
-    if (isFocused) void refreshCart();
+    if (isFocused && !isMenuCurrentRef.current) void refreshCart();
+    isMenuCurrentRef.current = false;
   }, [isFocused]);
 }
 

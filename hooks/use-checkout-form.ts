@@ -42,6 +42,7 @@ export interface CheckoutOptions {
   /** As the diner left it: its mode and slot are kept even when they are no longer available. */
   storedCart: Cart;
   preferences: CheckoutPreferences;
+  isMenuCurrent?: boolean;
 }
 
 /** Holds the diner's choices, and checks them against the current time, addresses and cards. */

@@ -31,7 +31,7 @@ export function useCheckout(options: CheckoutOptions) {
   const { showToast, hideToast } = useToast();
   const [sheetName, setSheetName] = useState<CheckoutSheetName | null>(null);
   const [priceChange, setPriceChange] = useState<PriceChange | null>(null);
-  useCartCheckOnFocus(cart);
+  useCartCheckOnFocus(cart, options.isMenuCurrent);
 
   const cartPrices: PriceChange = {
     previous: { lines: storedCart.lines, totals: cart.acceptedTotals },

@@ -79,7 +79,8 @@ export function useReorder(order: Order) {
     },
   });
 
-  async function checkOut({ restaurant, preferences, mode, addressId, notice }: ReorderPlan) {
+  async function checkOut(plan: ReorderPlan, { isMenuCurrent = false } = {}) {
+    const { restaurant, preferences, mode, addressId, notice } = plan;
     setPendingPlan(undefined);
     // A cart that already has these lines, as after a failed payment, keeps its slot and tip.
     if (cart && hasSameContents(cart, order)) setMode(mode);
@@ -90,7 +91,7 @@ export function useReorder(order: Order) {
     ).catch(logBackgroundError);
     if (notice) showToast({ message: notice, tone: 'error' });
     playHaptic('impact');
-    openCheckout();
+    openCheckout({ isMenuCurrent });
   }
 
   function handlePlan(plan: ReorderPlan | null) {
@@ -100,7 +101,7 @@ export function useReorder(order: Order) {
     } else if (cart && !hasSameContents(cart, order)) {
       setPendingPlan(plan);
     } else {
-      void checkOut(plan);
+      void checkOut(plan, { isMenuCurrent: true });
     }
   }
 

@@ -13,7 +13,8 @@ export type RootStackParamList = {
   Restaurant: { restaurantId: string };
   /** After sign-in, `destination` replaces this screen. Without one, the screen closes. */
   SignIn: { destination?: 'Checkout' } | undefined;
-  Checkout: undefined;
+  /** `isMenuCurrent`: the caller has just fetched the restaurant and its menu. */
+  Checkout: { isMenuCurrent?: boolean } | undefined;
   OrderStatus: { orderId: string; isJustPlaced?: boolean };
   Help: { orderId?: string } | undefined;
   Chat: { orderId: string };

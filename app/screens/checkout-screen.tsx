@@ -10,14 +10,21 @@ import { useCheckoutPreferences } from '@/hooks/use-checkout-form';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import type { RootScreenProps } from '@/types/routes';
 
-export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
+export function CheckoutScreen({ navigation, route }: RootScreenProps<'Checkout'>) {
   const openTab = useOpenTab();
   const cart = useCart();
   const { status, uid } = useSession();
   const preferences = useCheckoutPreferences(uid);
 
   if (cart && uid && preferences) {
-    return <CheckoutForm uid={uid} storedCart={cart} preferences={preferences} />;
+    return (
+      <CheckoutForm
+        uid={uid}
+        storedCart={cart}
+        preferences={preferences}
+        isMenuCurrent={route.params?.isMenuCurrent}
+      />
+    );
   }
   return (
     <Screen>

@@ -3,6 +3,7 @@ import { subDays } from 'date-fns/subDays';
 
 import type { MenuItem } from '@/domain/schemas/menu';
 import type { Order } from '@/domain/schemas/order';
+import * as catalogModule from '@/services/catalog';
 import { fetchOrderPage, ORDER_PAGE_SIZE } from '@/services/orders';
 import { loadCartStore } from '@/services/storage/cart-store';
 import { createAccount } from '@/test/support/accounts';
@@ -19,7 +20,7 @@ import { createDinerWithOrder, updateOrder } from '@/test/support/diner-orders';
 import { buildOrder, writeOrder } from '@/test/support/order-builders';
 import { saveTestAddress } from '@/test/support/saved-addresses';
 
-import { pressButton } from './support/controls';
+import { pressButton, pressControl } from './support/controls';
 import { SATAY, writeMenu } from './support/menu';
 import { renderApp, setOnline } from './support/render-app';
 
@@ -57,6 +58,13 @@ async function openPastOrder(itemChanges: Partial<MenuItem> = {}, overrides: Par
   );
   await renderApp({ account, path: 'orders' });
   return order;
+}
+
+/** Until the profile has loaded, Reorder reaches Checkout through Sign-in. */
+async function waitForProfile() {
+  await pressControl('tab', 'Account');
+  await screen.findByText('Ana Ito');
+  await pressControl('tab', 'Orders');
 }
 
 async function saveOtherCart() {
@@ -158,6 +166,17 @@ describe('Reorder', () => {
 
     await screen.findByRole('heading', { name: 'Checkout' });
     expect((await readCart())?.lines).toEqual(order.lines);
+  });
+
+  test('fetches the menu once', async () => {
+    await openPastOrder();
+    await waitForProfile();
+    const fetchMenuSpy = jest.spyOn(catalogModule, 'fetchMenu');
+
+    await pressButton(REORDER_LABEL);
+
+    await screen.findByRole('button', { name: 'Add a card to pay' });
+    expect(fetchMenuSpy).toHaveBeenCalledTimes(1);
   });
 
   test.each<[string, Partial<MenuItem>, RegExp]>([
