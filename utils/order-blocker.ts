@@ -26,8 +26,10 @@ export function findChoiceBlocker(
   context: ChoiceContext,
 ): OrderBlocker | undefined {
   const { restaurant, now } = context;
-  if (describeOpenStatus(restaurant, now).ordering === 'none') {
-    return { message: `${restaurant.name} can’t take this order right now` };
+  const { isOpen, ordering } = describeOpenStatus(restaurant, now);
+  if (ordering === 'none') {
+    const reason = isOpen ? 'has paused new orders' : 'is closed for today';
+    return { message: `${restaurant.name} ${reason}` };
   }
   return (
     findModeBlocker(choices, context) ??

@@ -131,6 +131,6 @@ export const CHECKOUT_SCENARIOS: ScenarioTable = {
 
   'checkout-closed': async (page, captureState) => {
     await openCheckoutWithHours(page, '07:00', '15:00');
-    await captureState('default', 'can’t take this order right now');
+    await captureState('default', 'is closed for today');
   },
 };
