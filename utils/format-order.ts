@@ -6,8 +6,7 @@ import type { Order, OrderStatus } from '@/domain/schemas/order';
 import { formatCardName } from './format-card';
 import { formatMoney } from './format-number';
 import { formatDate } from './format-time';
-
-const NO_BREAK_SPACE = '\u00A0';
+import { NO_BREAK_SPACE } from './no-break-spaces';
 
 const STATUS_TAGS: Record<OrderStatus, { label: string; tone: Tone }> = {
   placed: { label: 'Placed', tone: 'primary' },

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Photo } from '@/components/ui/photo';
 import { Stepper } from '@/components/ui/stepper';
@@ -11,6 +11,7 @@ import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import { useLineActions } from '@/hooks/use-line-actions';
 import { usePhoto } from '@/hooks/use-photo';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 import { formatMoney } from '@/utils/format-number';
 
 import type { EditTarget } from './edit-line-sheet';
@@ -18,8 +19,8 @@ import { LineDetails } from './line-details';
 
 const PHOTO_SIZE = 64;
 
-/** The price and the stepper wrap under the details when less width than this would remain. */
-const MIN_DETAILS_WIDTH = 170;
+/** Below this scaled window width, the price and the stepper form a row under the details. */
+const MIN_TWO_COLUMN_WIDTH = 290;
 
 interface CartLineRowProps {
   /** The stored line, whose identity changes only when the diner changes it. */
@@ -42,22 +43,22 @@ export const CartLineRow = memo(function CartLineRow({
 }: CartLineRowProps) {
   const { replaceLine, removeLine } = useLineActions();
   const photo = usePhoto(item?.photoUrl);
-  const flexBasis = MIN_DETAILS_WIDTH * useWindowDimensions().fontScale;
+  const isStacked = useScaledWindowSize().width < MIN_TWO_COLUMN_WIDTH;
   const isEditable = item !== undefined && !isUnavailable;
   const textColor = isUnavailable ? 'textSecondary' : 'text';
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.line, !isStacked && styles.columns]}>
       <Touchable
         aria-label={[`${line.qty} ${line.itemName}`, ...line.optionNames, line.note, 'Edit']
           .filter(Boolean)
           .join(', ')}
         isDisabled={!isEditable}
         onPress={() => item && onEdit({ line, item })}
-        style={[styles.details, { flexBasis }]}
+        style={[styles.details, !isStacked && styles.flexible]}
       >
         {photo && <Photo {...photo} style={styles.photo} />}
-        <View style={styles.labels}>
+        <View style={styles.flexible}>
           <Text variant="bodyStrong" color={textColor}>
             {line.itemName}
           </Text>
@@ -69,7 +70,7 @@ export const CartLineRow = memo(function CartLineRow({
           )}
         </View>
       </Touchable>
-      <View style={styles.controls}>
+      <View style={isStacked ? styles.controlRow : styles.controlColumn}>
         <Text variant="bodyStrong" color={textColor} isTabular>
           {formatMoney(amountCents)}
         </Text>
@@ -88,11 +89,10 @@ export const CartLineRow = memo(function CartLineRow({
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.sm },
+  line: { gap: SPACING.sm },
+  columns: { flexDirection: 'row' },
   details: {
     flexDirection: 'row',
-    flexGrow: 1,
-    flexShrink: 1,
     gap: SPACING.md,
     minHeight: SIZES.touchTarget,
     margin: -SPACING.xs,
@@ -100,6 +100,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.thumbnail,
   },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE, borderRadius: RADII.thumbnail },
-  labels: { flex: 1 },
-  controls: { alignItems: 'flex-end' },
+  flexible: { flex: 1 },
+  controlRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  controlColumn: { alignItems: 'flex-end' },
 });

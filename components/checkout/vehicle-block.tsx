@@ -1,9 +1,10 @@
 import type { FormikProps } from 'formik';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { TextInput } from 'react-native';
 
 import { Block } from '@/components/ui/block';
+import { FieldRow } from '@/components/ui/field-row';
 import { FormField } from '@/components/ui/form-field';
 import { SectionHeader } from '@/components/ui/section-header';
 import { SPACING } from '@/constants/tokens';
@@ -21,7 +22,7 @@ export function VehicleBlock({ form }: { form: FormikProps<CheckoutValues> }) {
   return (
     <Block>
       <SectionHeader title="Your car" subtitle="So the team can find you out front" />
-      <View style={styles.row}>
+      <FieldRow style={styles.row}>
         <FormField
           form={form}
           name="make"
@@ -31,7 +32,6 @@ export function VehicleBlock({ form }: { form: FormikProps<CheckoutValues> }) {
           autoCapitalize="words"
           autoCorrect={false}
           nextFieldRef={colourRef}
-          style={styles.column}
         />
         <FormField
           ref={colourRef}
@@ -42,9 +42,8 @@ export function VehicleBlock({ form }: { form: FormikProps<CheckoutValues> }) {
           maxLength={MAX_VEHICLE_FIELD_LENGTH}
           autoCapitalize="words"
           nextFieldRef={plateRef}
-          style={styles.column}
         />
-      </View>
+      </FieldRow>
       <FormField
         ref={plateRef}
         form={form}
@@ -61,6 +60,5 @@ export function VehicleBlock({ form }: { form: FormikProps<CheckoutValues> }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, marginTop: SPACING.xs, marginBottom: SPACING.md },
-  column: { flex: 1 },
+  row: { marginTop: SPACING.xs, marginBottom: SPACING.md },
 });

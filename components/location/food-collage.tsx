@@ -25,11 +25,15 @@ const MAX_ILLUSTRATION_SIZE = 84;
 const TILE_GAP = 10;
 const COLUMN_OFFSET_RATIO = 0.09;
 
+/** Below this height, only the last row of tiles is shown. */
+const MIN_TWO_ROW_HEIGHT = 220;
+
 /** Decorative tiles that fill the height that the rest of the screen leaves. */
 export function FoodCollage() {
   const { colors } = useTheme();
   const [height, handleLayout] = useLayoutHeight();
-  const illustrationSize = Math.min(height / 4, MAX_ILLUSTRATION_SIZE);
+  const rowCount = height < MIN_TWO_ROW_HEIGHT ? 1 : 2;
+  const illustrationSize = Math.min(height / rowCount / 2, MAX_ILLUSTRATION_SIZE);
   const columnOffset = height * COLUMN_OFFSET_RATIO;
 
   return (
@@ -42,11 +46,12 @@ export function FoodCollage() {
             index === 1 ? { paddingBottom: columnOffset } : { paddingTop: columnOffset },
           ]}
         >
-          {tiles.map(({ name, tint }) => (
-            <View key={name} style={[styles.tile, { backgroundColor: colors[tint] }]}>
-              <Illustration name={name} size={illustrationSize} />
-            </View>
-          ))}
+          {height > 0 &&
+            tiles.slice(-rowCount).map(({ name, tint }) => (
+              <View key={name} style={[styles.tile, { backgroundColor: colors[tint] }]}>
+                <Illustration name={name} size={illustrationSize} />
+              </View>
+            ))}
         </View>
       ))}
     </View>

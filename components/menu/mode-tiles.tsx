@@ -24,7 +24,7 @@ export function ModeTiles({ restaurant, isAsapAvailable }: ModeTilesProps) {
   const terms = listOrderTerms(restaurant);
 
   function formatPrepTime(mode: FulfillmentMode): string {
-    const duration = `${restaurant.prepMinutes}\u00a0min`;
+    const duration = `${restaurant.prepMinutes} min`;
     if (!isAsapAvailable) return `${duration} prep`;
     return mode === 'delivery' ? `Leaves in ${duration}` : `Ready in ${duration}`;
   }

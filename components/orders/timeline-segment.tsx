@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -11,19 +11,23 @@ import { Text } from '@/components/ui/text';
 import { DURATIONS_MS, RADII, SPACING } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/use-theme';
 
-/** The width of the longest word in a label, at the default text size. */
-const MIN_WIDTH = 57;
-
 interface TimelineSegmentProps {
   index: number;
   label: string;
   time: string | undefined;
   isReached: boolean;
+  /** Renders the step as one row of a vertical timeline. */
+  isVertical: boolean;
 }
 
-export function TimelineSegment({ index, label, time, isReached }: TimelineSegmentProps) {
+export function TimelineSegment({
+  index,
+  label,
+  time,
+  isReached,
+  isVertical,
+}: TimelineSegmentProps) {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const progress = useSharedValue(0);
   const fillStyle = useAnimatedStyle(() => ({ width: `${progress.get() * 100}%` }));
 
@@ -37,15 +41,15 @@ export function TimelineSegment({ index, label, time, isReached }: TimelineSegme
       accessible
       role="listitem"
       aria-label={`${label}, ${isReached ? (time ?? 'done') : 'not yet'}`}
-      style={[styles.segment, { flexBasis: MIN_WIDTH * fontScale }]}
+      style={isVertical ? styles.row : styles.column}
     >
-      <View style={styles.track}>
+      <View style={[styles.track, isVertical ? styles.rowTrack : styles.columnTrack]}>
         <Animated.View style={[styles.fill, fillStyle]} />
       </View>
       <Text
         variant="captionStrong"
         color={isReached ? 'text' : 'textSecondary'}
-        style={styles.label}
+        style={isVertical ? styles.rowLabel : styles.label}
       >
         {label}
       </Text>
@@ -59,12 +63,14 @@ export function TimelineSegment({ index, label, time, isReached }: TimelineSegme
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  segment: { flexGrow: 1 },
+  column: { flex: 1 },
+  columnTrack: { marginRight: 6, marginBottom: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  rowTrack: { width: SPACING.xl },
+  rowLabel: { flexGrow: 1 },
   label: { letterSpacing: -0.25 },
   track: {
     height: 6,
-    marginRight: 6,
-    marginBottom: SPACING.sm,
     borderRadius: RADII.pill,
     backgroundColor: colors.divider,
   },

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { Illustration } from '@/components/ui/illustration';
@@ -10,6 +10,7 @@ import { StackHeader } from '@/components/ui/stack-header';
 import { Text } from '@/components/ui/text';
 import type { IllustrationName } from '@/constants/illustrations';
 import { DURATIONS_MS, SPACING } from '@/constants/tokens';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 import { useAnnouncement } from '@/hooks/use-announcement';
 
 /** Android's back action dispatches GO_BACK, and the iOS back swipe dispatches POP. */
@@ -38,8 +39,7 @@ export function StepLayout({
   ...keyboardProps
 }: StepLayoutProps) {
   const navigation = useNavigation();
-  const { height, fontScale } = useWindowDimensions();
-  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isCompact = useScaledWindowSize().height < MIN_REGULAR_HEIGHT;
 
   useAnnouncement(title);
   usePreventRemove(onBack !== undefined, ({ data: { action } }) => {

@@ -11,8 +11,8 @@ import { useTheme } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
 import type { IconSource } from './icon';
+import { MessageRow } from './message-row';
 import { Text } from './text';
-import { TextButton } from './text-button';
 
 const DEFAULT_ICONS: Record<Tone, IconSource> = {
   neutral: informationIcon,
@@ -41,15 +41,14 @@ export function Banner({ title, message, tone = 'warning', icon, action, style }
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }, style]}>
       <Icon icon={icon ?? DEFAULT_ICONS[tone]} color={foreground} />
-      <View style={styles.body}>
-        <Text role="alert" variant="small" color={foreground} style={styles.message}>
+      <MessageRow action={action} actionColor={foreground}>
+        <Text role="alert" variant="small" color={foreground}>
           {title !== undefined && (
             <Text variant="smallStrong" color={foreground}>{`${title} `}</Text>
           )}
           {message}
         </Text>
-        {action && <TextButton {...action} color={foreground} style={styles.action} />}
-      </View>
+      </MessageRow>
     </View>
   );
 }
@@ -62,16 +61,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     borderRadius: RADII.control,
   },
-  body: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    columnGap: SPACING.md,
-    rowGap: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
-  // The touch target extends into the padding, so it adds no height.
-  action: { marginVertical: -SPACING.md },
 });

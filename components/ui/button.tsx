@@ -55,7 +55,13 @@ export function Button({
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, styles[size], { backgroundColor: colors[background] }, style]}
+      style={[
+        styles.button,
+        styles[size],
+        amount !== undefined && styles.withAmount,
+        { backgroundColor: colors[background] },
+        style,
+      ]}
     >
       <View style={[styles.labelGroup, amount !== undefined && styles.leadingLabelGroup]}>
         {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
@@ -70,7 +76,7 @@ export function Button({
         </Text>
       </View>
       {amount !== undefined && (
-        <Text variant={textVariant} color={foreground} isTabular style={styles.amount}>
+        <Text variant={textVariant} color={foreground} isTabular>
           {amount}
         </Text>
       )}
@@ -94,6 +100,6 @@ const styles = StyleSheet.create({
   labelGroup: { flexDirection: 'row', flexShrink: 1, alignItems: 'center', gap: SPACING.sm },
   // A long label wraps at this width, which keeps the amount beside it.
   leadingLabelGroup: { maxWidth: '70%' },
-  amount: { marginLeft: 'auto' },
+  withAmount: { justifyContent: 'space-between' },
   label: { flexShrink: 1 },
 });

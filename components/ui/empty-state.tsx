@@ -1,7 +1,8 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { IllustrationName } from '@/constants/illustrations';
 import { RADII, SPACING } from '@/constants/tokens';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Block } from './block';
@@ -9,7 +10,7 @@ import { Button } from './button';
 import { Illustration } from './illustration';
 import { Text } from './text';
 
-/** On a shorter screen the illustration shrinks, so that the action stays in view. */
+/** Below this scaled window height the illustration shrinks, so that the action stays in view. */
 const MIN_FULL_SIZE_WINDOW_HEIGHT = 640;
 
 interface EmptyStateProps {
@@ -22,7 +23,7 @@ interface EmptyStateProps {
 /** A block that grows to fill its parent, usually a `ScreenScrollView`. */
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps) {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
+  const isCompact = useScaledWindowSize().height < MIN_FULL_SIZE_WINDOW_HEIGHT;
 
   return (
     <Block style={[styles.block, isCompact && styles.compactBlock]}>

@@ -5,6 +5,7 @@ import type { AccessibilityProps } from 'react-native';
 
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import type { Tone } from '@/constants/tokens';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 
 import { Icon } from './icon';
 import type { IconSource } from './icon';
@@ -14,7 +15,10 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 /** `trailing` wraps under labels that it would leave narrower than this, at the default text size. */
-const MIN_LABEL_WIDTH = 110;
+const MIN_LABEL_WIDTH = 116;
+
+/** Below this scaled window width, `icon` is omitted to widen the labels. */
+const MIN_WIDTH_FOR_ICON = 220;
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -25,6 +29,8 @@ interface ListRowProps extends AccessibilityProps {
   leading?: ReactNode;
   /** With `onPress`, it defaults to a chevron (`null` removes it) and must not hold a control. */
   trailing?: ReactNode;
+  /** Replaces the chevron. Unlike `trailing`, it never wraps under the labels. */
+  trailingIcon?: IconSource;
   onPress?: () => void;
   isDisabled?: boolean;
 }
@@ -36,14 +42,18 @@ export function ListRow({
   iconTone,
   leading,
   trailing,
+  trailingIcon,
   onPress,
   isDisabled = false,
   ...accessibilityProps
 }: ListRowProps) {
   const flexBasis = MIN_LABEL_WIDTH * useWindowDimensions().fontScale;
+  const isIconVisible = useScaledWindowSize().width >= MIN_WIDTH_FOR_ICON;
+  const defaultTrailingIcon = trailing === undefined ? chevronRightIcon : undefined;
+  const accessoryIcon = trailingIcon ?? defaultTrailingIcon;
   const content = (
     <>
-      {icon ? <IconCircle icon={icon} tone={iconTone} /> : leading}
+      {icon && isIconVisible ? <IconCircle icon={icon} tone={iconTone} /> : leading}
       <View style={styles.body}>
         <View style={[styles.labels, { flexBasis }]}>
           <Text variant="bodyStrong" color={isDisabled ? 'textSecondary' : 'text'}>
@@ -73,7 +83,7 @@ export function ListRow({
       style={[styles.row, styles.pressableRow]}
     >
       {content}
-      {trailing === undefined && <Icon icon={chevronRightIcon} color="textSecondary" />}
+      {accessoryIcon && <Icon icon={accessoryIcon} color="textSecondary" />}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import { SIZES, SPACING, TYPOGRAPHY } from '@/constants/tokens';
@@ -27,6 +27,9 @@ export function SectionHeader({
   trailing,
   style,
 }: SectionHeaderProps) {
+  const lineHeight = TYPOGRAPHY.heading.lineHeight * useWindowDimensions().fontScale;
+  const marginVertical = Math.min(lineHeight - SIZES.touchTarget, 0) / 2;
+
   return (
     <View style={[styles.header, style]}>
       <View style={styles.labels}>
@@ -35,7 +38,7 @@ export function SectionHeader({
         </Text>
         <Subtitle text={subtitle} />
       </View>
-      {trailing}
+      {Boolean(trailing) && <View style={[styles.trailing, { marginVertical }]}>{trailing}</View>}
     </View>
   );
 }
@@ -46,8 +49,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     flexWrap: 'wrap',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
+    paddingVertical: TARGET_OVERFLOW,
     marginTop: -TARGET_OVERFLOW,
     marginBottom: SPACING.sm - TARGET_OVERFLOW,
   },
-  labels: { flexGrow: 1, flexShrink: 1, paddingVertical: TARGET_OVERFLOW },
+  labels: { flexGrow: 1, flexShrink: 1 },
+  trailing: { justifyContent: 'center', maxWidth: '100%', minHeight: SIZES.touchTarget },
 });

@@ -18,7 +18,7 @@ export function TabHeader({ title, subtitle, children }: TabHeaderProps) {
         <Text role="heading" variant="display">
           {title}
         </Text>
-        <Subtitle text={subtitle} />
+        <Subtitle text={subtitle} numberOfLines={2} />
       </View>
       {children}
     </HeaderBlock>

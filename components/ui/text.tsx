@@ -1,3 +1,4 @@
+import { Children } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { TextProps as NativeTextProps } from 'react-native';
@@ -7,6 +8,7 @@ import { MAX_FONT_SCALE } from '@/constants/accessibility';
 import { TYPOGRAPHY } from '@/constants/tokens';
 import type { ColorName } from '@/constants/tokens';
 import { useTheme } from '@/hooks/use-theme';
+import { insertNoBreakSpaces } from '@/utils/no-break-spaces';
 
 interface TextProps extends NativeTextProps {
   children: ReactNode;
@@ -18,6 +20,7 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({
+  children,
   variant = 'body',
   color = 'text',
   align = 'left',
@@ -37,7 +40,11 @@ export function Text({
         isTabular && styles.tabular,
         style,
       ]}
-    />
+    >
+      {Children.map(children, (child) =>
+        typeof child === 'string' ? insertNoBreakSpaces(child) : child,
+      )}
+    </PaperText>
   );
 }
 

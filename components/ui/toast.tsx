@@ -7,8 +7,8 @@ import type { ToastOptions } from '@/contexts/toast-context';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 import { Icon } from './icon';
+import { MessageRow } from './message-row';
 import { Text } from './text';
-import { TextButton } from './text-button';
 
 const TONE_ICONS = { success: checkIcon, error: alertIcon };
 
@@ -19,6 +19,11 @@ interface ToastProps extends ToastOptions {
 export function Toast({ message, tone, action, onDismiss }: ToastProps) {
   const styles = useStyles();
 
+  function handleActionPress() {
+    onDismiss();
+    action?.onPress();
+  }
+
   return (
     <Animated.View
       entering={FadeInDown.duration(DURATIONS_MS.medium)}
@@ -27,19 +32,14 @@ export function Toast({ message, tone, action, onDismiss }: ToastProps) {
       {tone && (
         <Icon icon={TONE_ICONS[tone]} color={tone === 'error' ? 'inversePrimary' : 'inverseText'} />
       )}
-      <Text role="alert" variant="smallStrong" color="inverseText" style={styles.message}>
-        {message}
-      </Text>
-      {action && (
-        <TextButton
-          label={action.label}
-          color="inversePrimary"
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-        />
-      )}
+      <MessageRow
+        action={action && { label: action.label, onPress: handleActionPress }}
+        actionColor="inversePrimary"
+      >
+        <Text role="alert" variant="smallStrong" color="inverseText">
+          {message}
+        </Text>
+      </MessageRow>
     </Animated.View>
   );
 }
@@ -49,11 +49,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
+    paddingVertical: SPACING.xs,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADII.control,
     backgroundColor: colors.inverseSurface,
     boxShadow: SHADOWS.floating,
   },
   passive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: SPACING.lg },
 }));

@@ -1,11 +1,10 @@
 import type { FormikProps } from 'formik';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
 
 import { PhoneField } from '@/components/account/phone-field';
+import { FieldRow } from '@/components/ui/field-row';
 import { FormField } from '@/components/ui/form-field';
-import { SPACING } from '@/constants/tokens';
 import type { AddressFormValues } from '@/domain/address-form';
 import { useZipMatch } from '@/hooks/use-addresses';
 
@@ -34,7 +33,7 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
         autoCorrect={false}
         nextFieldRef={line2Ref}
       />
-      <View style={styles.row}>
+      <FieldRow>
         <FormField
           ref={line2Ref}
           form={form}
@@ -45,7 +44,6 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
           autoCapitalize="words"
           autoCorrect={false}
           nextFieldRef={zipRef}
-          style={styles.column}
         />
         <FormField
           ref={zipRef}
@@ -53,14 +51,13 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
           name="zip"
           label="ZIP code"
           mask={ZIP_MASK}
-          hint={zipMatch ? `${zipMatch.city}, ${zipMatch.state}` : 'Sets the city'}
+          hint={zipMatch ? `${zipMatch.city}, ${zipMatch.state}` : 'We’ll fill in the city'}
           error={zipMatch === null ? 'Address not found' : undefined}
           autoComplete="postal-code"
           inputMode="numeric"
           nextFieldRef={phoneRef}
-          style={styles.column}
         />
-      </View>
+      </FieldRow>
       <PhoneField
         ref={phoneRef}
         form={form}
@@ -83,8 +80,3 @@ export function AddressFields({ form, isPhoneRequired }: AddressFieldsProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  column: { flex: 1 },
-});

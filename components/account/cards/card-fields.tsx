@@ -1,17 +1,20 @@
 import type { FormikProps } from 'formik';
 import { useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { TextInput } from 'react-native';
 
+import { FieldRow } from '@/components/ui/field-row';
 import { FormField } from '@/components/ui/form-field';
 import { Tag } from '@/components/ui/tag';
-import { SPACING } from '@/constants/tokens';
 import { getCardFormat } from '@/domain/card';
 import type { CardInput } from '@/domain/card';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 
 import { CVC_MASK, getCardNumberMask, getExpiryMask } from './card-masks';
 
 const SHORT_BRAND_NAMES: Record<string, string> = { 'American Express': 'Amex' };
+
+/** Below this scaled window width, the brand tag would hide the number's last digits. */
+const MIN_WIDTH_FOR_BRAND = 270;
 
 interface CardFieldsProps {
   form: FormikProps<CardInput>;
@@ -19,6 +22,7 @@ interface CardFieldsProps {
 
 export function CardFields({ form }: CardFieldsProps) {
   const { brand } = getCardFormat(form.values.cardNumber);
+  const isBrandVisible = useScaledWindowSize().width >= MIN_WIDTH_FOR_BRAND;
   const expiryRef = useFocusWhen(!form.errors.cardNumber && form.values.expiry === '');
   const cvcRef = useFocusWhen(!form.errors.expiry && form.values.cvc === '');
 
@@ -31,13 +35,14 @@ export function CardFields({ form }: CardFieldsProps) {
         placeholder="1234 5678 9012 3456"
         mask={getCardNumberMask}
         trailing={
+          isBrandVisible &&
           brand !== undefined && <Tag label={SHORT_BRAND_NAMES[brand] ?? brand} tone="primary" />
         }
         keyboardType="number-pad"
         autoComplete="cc-number"
         nextFieldRef={expiryRef}
       />
-      <View style={styles.row}>
+      <FieldRow>
         <FormField
           ref={expiryRef}
           form={form}
@@ -48,7 +53,6 @@ export function CardFields({ form }: CardFieldsProps) {
           keyboardType="number-pad"
           autoComplete="cc-exp"
           nextFieldRef={cvcRef}
-          style={styles.column}
         />
         <FormField
           ref={cvcRef}
@@ -61,9 +65,8 @@ export function CardFields({ form }: CardFieldsProps) {
           autoComplete="cc-csc"
           returnKeyType="done"
           onSubmitEditing={() => form.handleSubmit()}
-          style={styles.column}
         />
-      </View>
+      </FieldRow>
     </>
   );
 }
@@ -76,8 +79,3 @@ function useFocusWhen(shouldFocus: boolean) {
   }, [shouldFocus]);
   return inputRef;
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md },
-  column: { flex: 1 },
-});

@@ -1,11 +1,8 @@
 import creditCardIcon from '@iconify-icons/mdi/credit-card-outline';
 import dotsIcon from '@iconify-icons/mdi/dots-vertical';
-import { StyleSheet, View } from 'react-native';
 
-import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Tag } from '@/components/ui/tag';
-import { SPACING } from '@/constants/tokens';
 import { isCardExpired } from '@/domain/card';
 import type { PaymentMethod } from '@/domain/schemas/payment-method';
 import { formatCardExpiry, formatCardName } from '@/utils/format-card';
@@ -28,12 +25,8 @@ export function CardRow({ card, now, onPress }: CardRowProps) {
       subtitle={subtitle}
       aria-label={[title, subtitle, tag?.label].filter(Boolean).join(', ')}
       onPress={onPress}
-      trailing={
-        <View style={styles.trailing}>
-          {tag && <Tag {...tag} />}
-          <Icon icon={dotsIcon} color="textSecondary" />
-        </View>
-      }
+      trailing={tag && <Tag {...tag} />}
+      trailingIcon={dotsIcon}
     />
   );
 }
@@ -42,7 +35,3 @@ function getCardTag(card: PaymentMethod, now: Date) {
   if (isCardExpired(card, now)) return { label: 'Expired', tone: 'error' } as const;
   return card.isDefault ? ({ label: 'Default', tone: 'success' } as const) : undefined;
 }
-
-const styles = StyleSheet.create({
-  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-});

@@ -1,18 +1,19 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Photo } from '@/components/ui/photo';
 import { Text } from '@/components/ui/text';
 import { SIZES, SPACING } from '@/constants/tokens';
 import type { MenuItem } from '@/domain/schemas/menu';
-import { usePhoto } from '@/hooks/use-photo';
+import type { usePhoto } from '@/hooks/use-photo';
 import { formatMoney } from '@/utils/format-number';
 
-const PHOTO_HEIGHT_RATIO = 0.21;
+interface ItemHeaderProps {
+  item: MenuItem;
+  photo: ReturnType<typeof usePhoto>;
+  photoHeight: number;
+}
 
-export function ItemHeader({ item }: { item: MenuItem }) {
-  const photo = usePhoto(item.photoUrl);
-  const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
-
+export function ItemHeader({ item, photo, photoHeight }: ItemHeaderProps) {
   return (
     <>
       {photo && <Photo {...photo} style={[styles.photo, { height: photoHeight }]} />}
@@ -44,5 +45,5 @@ const styles = StyleSheet.create({
     marginBottom: SPACING.xs,
   },
   besideCloseButton: { marginTop: SPACING.xl, marginRight: SIZES.button },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import trashIcon from '@iconify-icons/mdi/trash-can-outline';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/divider';
@@ -17,12 +17,15 @@ import { formatPhone } from '@/domain/phone';
 import type { NamedCartLine } from '@/domain/schemas/cart';
 import type { MenuItem } from '@/domain/schemas/menu';
 import { calculateLineCents } from '@/domain/totals';
+import { usePhoto } from '@/hooks/use-photo';
 import { formatMoney } from '@/utils/format-number';
 import { formatGroupError } from '@/utils/format-option-rule';
 
 import { ItemHeader } from './item-header';
 import { OptionGroupSection } from './option-group-section';
 import { useOptionSelection } from './use-option-selection';
+
+const PHOTO_HEIGHT_RATIO = 0.21;
 
 interface ItemSheetProps {
   item: MenuItem;
@@ -53,6 +56,8 @@ export function ItemSheet({
   );
   const [qty, setQty] = useState(initialSelection.qty);
   const [note, setNote] = useState(initialSelection.note);
+  const photo = usePhoto(item.photoUrl);
+  const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
 
   const line = createCartLine(item, { optionIds, qty, note });
   const invalidGroup = findInvalidGroup(item, optionIds);
@@ -82,13 +87,14 @@ export function ItemSheet({
       isOpen
       title={item.name}
       hasCustomHeader
+      coverHeight={photo ? photoHeight : 0}
       hasUnsavedInput={line.note !== initialSelection.note}
       footer={footer}
       footerReason={disabledReason ?? (errorGroup && formatGroupError(errorGroup, optionIds))}
       contentStyle={styles.content}
       onClose={onClose}
     >
-      <ItemHeader item={item} />
+      <ItemHeader item={item} photo={photo} photoHeight={photoHeight} />
       {item.optionGroups.map((group) => (
         <OptionGroupSection
           key={group.id}

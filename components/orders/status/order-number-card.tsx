@@ -1,10 +1,11 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Illustration } from '@/components/ui/illustration';
 import { Text } from '@/components/ui/text';
 import { RADII, SPACING } from '@/constants/tokens';
 import { countItems } from '@/domain/cart';
 import type { Order } from '@/domain/schemas/order';
+import { useScaledWindowSize } from '@/hooks/use-scaled-window-size';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { formatCount } from '@/utils/format-number';
 import { formatShortName } from '@/utils/format-order';
@@ -14,7 +15,7 @@ const MIN_ILLUSTRATED_WIDTH = 350;
 
 export function OrderNumberCard({ order }: { order: Order }) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useScaledWindowSize();
   const details = [
     formatShortName(order.diner.name),
     formatCount(countItems(order.lines), 'item'),
@@ -41,7 +42,7 @@ export function OrderNumberCard({ order }: { order: Order }) {
           {details.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {width / fontScale >= MIN_ILLUSTRATED_WIDTH && <Illustration name="takeout-box" size={64} />}
+      {width >= MIN_ILLUSTRATED_WIDTH && <Illustration name="takeout-box" size={64} />}
     </View>
   );
 }

@@ -5,15 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Subtitle } from '@/components/ui/subtitle';
 import { Text } from '@/components/ui/text';
-import { SPACING } from '@/constants/tokens';
+import { SIZES, SPACING } from '@/constants/tokens';
 
 import { ConfirmSheet } from './confirm-sheet';
 import { SheetFrame } from './sheet-frame';
 import type { SheetContentProps } from './sheet-frame';
 import { SheetTitleBar } from './sheet-title-bar';
-
-/** The scroll offset at which a custom header no longer lies under the close button. */
-const TITLE_BAR_SCROLL_OFFSET = 130;
 
 interface SheetProps extends SheetContentProps {
   isOpen: boolean;
@@ -22,6 +19,8 @@ interface SheetProps extends SheetContentProps {
   subtitle?: string;
   /** Omits the title row: `children` draw their own header, under a floating close button. */
   hasCustomHeader?: boolean;
+  /** The height of a custom header's photo. The close button floats until it scrolls away. */
+  coverHeight?: number;
   /** Asks before closing, and turns off the swipe. */
   hasUnsavedInput?: boolean;
   /** Blocks every way of closing, for the duration of a request. */
@@ -37,12 +36,14 @@ function OpenSheet({
   onClose,
   subtitle,
   hasCustomHeader = false,
+  coverHeight = 0,
   hasUnsavedInput = false,
   isBusy = false,
   ...contentProps
 }: Omit<SheetProps, 'isOpen'>) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [hasTitleBar, setHasTitleBar] = useState(false);
+  const titleBarScrollOffset = Math.max(coverHeight - SIZES.touchTarget, SPACING.sm);
 
   function requestClose() {
     if (isBusy) return;
@@ -54,7 +55,7 @@ function OpenSheet({
     <IconButton
       icon={closeIcon}
       aria-label="Close"
-      variant={hasCustomHeader && !hasTitleBar ? 'floating' : 'fill'}
+      variant={coverHeight > 0 && !hasTitleBar ? 'floating' : 'fill'}
       isDisabled={isBusy}
       onPress={requestClose}
       style={hasCustomHeader && styles.floatingCloseButton}
@@ -89,7 +90,7 @@ function OpenSheet({
         isSwipeEnabled={!isBusy && !hasUnsavedInput}
         onRequestClose={requestClose}
         onScroll={({ nativeEvent }) =>
-          setHasTitleBar(nativeEvent.contentOffset.y > TITLE_BAR_SCROLL_OFFSET)
+          setHasTitleBar(nativeEvent.contentOffset.y > titleBarScrollOffset)
         }
       />
       <ConfirmSheet
