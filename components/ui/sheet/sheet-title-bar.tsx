@@ -5,7 +5,7 @@ import { DURATIONS_MS } from '@/constants/tokens';
 import { createThemedStyles } from '@/hooks/use-theme';
 
 /** The floating close button with its margins. */
-const CLOSE_BUTTON_AREA_SIZE = 72;
+export const CLOSE_BUTTON_AREA_SIZE = 72;
 
 /** Repeats the title behind the close button once a custom header has scrolled away. */
 export function SheetTitleBar({ title }: { title: string }) {

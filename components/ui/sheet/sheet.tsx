@@ -5,12 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/ui/icon-button';
 import { Subtitle } from '@/components/ui/subtitle';
 import { Text } from '@/components/ui/text';
-import { SIZES, SPACING } from '@/constants/tokens';
+import { SPACING } from '@/constants/tokens';
 
 import { ConfirmSheet } from './confirm-sheet';
 import { SheetFrame } from './sheet-frame';
 import type { SheetContentProps } from './sheet-frame';
-import { SheetTitleBar } from './sheet-title-bar';
+import { CLOSE_BUTTON_AREA_SIZE, SheetTitleBar } from './sheet-title-bar';
 
 interface SheetProps extends SheetContentProps {
   isOpen: boolean;
@@ -43,7 +43,7 @@ function OpenSheet({
 }: Omit<SheetProps, 'isOpen'>) {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const [hasTitleBar, setHasTitleBar] = useState(false);
-  const titleBarScrollOffset = Math.max(coverHeight - SIZES.touchTarget, SPACING.sm);
+  const titleBarScrollOffset = Math.max(coverHeight - CLOSE_BUTTON_AREA_SIZE, SPACING.sm);
 
   function requestClose() {
     if (isBusy) return;
