@@ -12,5 +12,6 @@ export function PasswordScreen({ navigation }: RootScreenProps<'Password'>) {
     if (status === 'guest') navigation.replace('SignIn');
   }, [navigation, status]);
 
-  return <NewPasswordStep onSaved={navigation.goBack} />;
+  // The code step intercepts `goBack`, and can still be mounted when the save completes.
+  return <NewPasswordStep onSaved={() => navigation.popTo('Tabs', { screen: 'Account' })} />;
 }
