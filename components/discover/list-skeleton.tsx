@@ -25,7 +25,8 @@ export function ListSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  block: { flexGrow: 1, gap: SPACING.lg },
+  // It fills the free height and clips the rest, so that there is nothing to scroll.
+  block: { flexGrow: 1, height: 0, gap: SPACING.lg, overflow: 'hidden' },
   card: { gap: SPACING.md, paddingBottom: SPACING.sm },
   photo: { aspectRatio: PHOTO_ASPECT_RATIO },
 });

@@ -25,50 +25,60 @@ export function RestaurantCard({ result, now }: { result: DiscoverResult; now: D
   const status = describeOpenStatus(restaurant, now);
   const isAsap = status.ordering === 'asap';
   const timing = isAsap ? `Ready in ${restaurant.prepMinutes} min` : status.detail;
+  const modes = listOfferedModes(restaurant);
+  const detailTexts = [
+    formatDistance(distanceMi),
+    status.label,
+    ...restaurant.cuisines,
+    ...modes.map((mode) => FULFILLMENT_MODES[mode].label),
+    timing,
+  ];
 
   return (
-    <RestaurantLink result={result} statusTexts={[status.label, timing]} style={styles.card}>
-      <View style={styles.photoFrame}>
+    <View>
+      <RestaurantLink restaurant={restaurant} detailTexts={detailTexts} style={styles.card}>
         <RestaurantPhoto
           restaurant={restaurant}
           style={[styles.photo, status.ordering === 'none' && styles.dimmed]}
         />
-        {timing !== undefined && (
+        <View style={styles.row}>
+          <Text variant="heading" style={styles.name}>
+            {restaurant.name}
+          </Text>
+          <Text variant="small" color="textSecondary">
+            {formatDistance(distanceMi)}
+          </Text>
+        </View>
+        <View style={styles.row}>
+          <OpenStatusText status={status} />
+          <View style={styles.tags}>
+            {restaurant.cuisines.map((cuisine, index) => (
+              <Tag key={index} label={cuisine} />
+            ))}
+          </View>
+        </View>
+        <View style={styles.modes}>
+          {modes.map((mode) => (
+            <View key={mode} style={styles.iconLabel}>
+              <Icon icon={FULFILLMENT_MODES[mode].icon} size={16} color="textSecondary" />
+              <Text variant="small" color="textSecondary">
+                {FULFILLMENT_MODES[mode].label}
+              </Text>
+            </View>
+          ))}
+        </View>
+      </RestaurantLink>
+      {timing !== undefined && (
+        <View aria-hidden style={styles.photoOverlay}>
           <View style={[styles.iconLabel, styles.timing]}>
             <Icon icon={isAsap ? clockIcon : calendarIcon} size={16} />
             <Text variant="smallStrong" style={styles.shrinkable}>
               {timing}
             </Text>
           </View>
-        )}
-      </View>
-      <View style={styles.row}>
-        <Text variant="heading" style={styles.name}>
-          {restaurant.name}
-        </Text>
-        <Text variant="small" color="textSecondary">
-          {formatDistance(distanceMi)}
-        </Text>
-      </View>
-      <View style={styles.row}>
-        <OpenStatusText status={status} />
-        <View style={styles.tags}>
-          {restaurant.cuisines.map((cuisine, index) => (
-            <Tag key={index} label={cuisine} />
-          ))}
         </View>
-      </View>
-      <View style={styles.modes}>
-        {listOfferedModes(restaurant).map((mode) => (
-          <View key={mode} style={styles.iconLabel}>
-            <Icon icon={FULFILLMENT_MODES[mode].icon} size={16} color="textSecondary" />
-            <Text variant="small" color="textSecondary">
-              {FULFILLMENT_MODES[mode].label}
-            </Text>
-          </View>
-        ))}
-      </View>
-    </RestaurantLink>
+      )}
+    </View>
   );
 }
 
@@ -79,8 +89,16 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACING.md,
     backgroundColor: colors.surface,
   },
-  photoFrame: { marginBottom: SPACING.xs },
-  photo: { aspectRatio: PHOTO_ASPECT_RATIO, borderRadius: RADII.photo },
+  // Outside the link, so that the link's visible text and its label both start with the name.
+  photoOverlay: {
+    position: 'absolute',
+    top: SPACING.md,
+    left: SPACING.lg,
+    right: SPACING.lg,
+    aspectRatio: PHOTO_ASPECT_RATIO,
+    pointerEvents: 'none',
+  },
+  photo: { aspectRatio: PHOTO_ASPECT_RATIO, marginBottom: SPACING.xs, borderRadius: RADII.photo },
   dimmed: { opacity: 0.45 },
   timing: {
     position: 'absolute',

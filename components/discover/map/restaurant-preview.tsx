@@ -34,6 +34,7 @@ interface RestaurantPreviewProps extends Pick<ViewProps, 'onLayout'> {
 export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPreviewProps) {
   const { restaurant, distanceMi } = result;
   const status = describeOpenStatus(restaurant, useNow());
+  const modeLabels = listOfferedModes(restaurant).map((mode) => FULFILLMENT_MODES[mode].label);
 
   useAndroidBack(onClose);
   useAnnouncement(`${restaurant.name} selected`);
@@ -53,8 +54,14 @@ export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPrevi
       <BottomSheetView onLayout={onLayout}>
         <SheetHandle />
         <RestaurantLink
-          result={result}
-          statusTexts={[status.label, status.detail]}
+          restaurant={restaurant}
+          detailTexts={[
+            ...restaurant.cuisines,
+            formatDistance(distanceMi),
+            status.label,
+            ...modeLabels,
+            status.detail,
+          ]}
           style={styles.card}
         >
           <RestaurantPhoto restaurant={restaurant} size={PHOTO_SIZE} style={styles.photo} />
@@ -67,8 +74,8 @@ export function RestaurantPreview({ result, onLayout, onClose }: RestaurantPrevi
             </Text>
             <OpenStatusText status={status} />
             <View style={styles.tags}>
-              {listOfferedModes(restaurant).map((mode) => (
-                <Tag key={mode} label={FULFILLMENT_MODES[mode].label} />
+              {modeLabels.map((label) => (
+                <Tag key={label} label={label} />
               ))}
             </View>
           </View>

@@ -18,9 +18,9 @@ import type { ScenarioTable } from '@/test/screenshots/support/scenario';
 const BASIL_CARD_NAME = /^Basil & Lime, /;
 
 async function dragMap({ mouse }: Page) {
-  await mouse.move(360, 560);
+  await mouse.move(370, 460);
   await mouse.down();
-  await mouse.move(60, 300, { steps: 5 });
+  await mouse.move(20, 280, { steps: 5 });
   await mouse.up();
 }
 
