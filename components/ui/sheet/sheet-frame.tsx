@@ -1,9 +1,9 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ScrollViewProps, StyleProp, ViewStyle } from 'react-native';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BottomBar } from '@/components/ui/bottom-bar';
 import { RADII, SPACING } from '@/constants/tokens';
@@ -58,8 +58,11 @@ export function SheetFrame({
   const [contentHeight, setContentHeight] = useState(INITIAL_CONTENT_HEIGHT);
   const { scrollViewRef, contentRef, handleScrollViewLayout } = useFocusedInputScroll();
   const { isCovered } = useSheetStack();
-  const height = Math.ceil(headerHeight + contentHeight + footerHeight);
-  const isOverflowing = height > useSafeAreaFrame().height - topInset;
+  const preferredHeight = Math.ceil(headerHeight + contentHeight + footerHeight);
+  // One point less than the container: after a window resize, the library ignores position 0.
+  const maxHeight = useWindowDimensions().height - topInset - 1;
+  const height = Math.min(preferredHeight, maxHeight);
+  const isOverflowing = preferredHeight > maxHeight;
   const paddingBottom = footer ? SPACING.xs : insets.bottom + SPACING.lg;
 
   useAnnouncement(title);

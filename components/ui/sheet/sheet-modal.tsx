@@ -18,7 +18,6 @@ const ANIMATION_CONFIG = { duration: DURATIONS_MS.slow };
 
 interface SheetModalProps {
   children: ReactNode;
-  /** The sheet is shorter when the screen has less room under `topInset`. */
   height: number;
   topInset: number;
   isSwipeEnabled: boolean;
