@@ -41,7 +41,10 @@ export function CheckoutForm(options: CheckoutOptions) {
         {!isOnline && !isOutcomeUnknown && <OfflineBanner message="Your cart is saved." />}
       </StackHeader>
       <ScreenScrollView contentContainerStyle={styles.scrollContent}>
-        <View style={[styles.column, isAwaitingOutcome && styles.locked]}>
+        <View
+          importantForAccessibility={isAwaitingOutcome ? 'no-hide-descendants' : 'auto'}
+          style={[styles.column, isAwaitingOutcome && styles.locked]}
+        >
           <ChangedLines checkedCart={cart} />
           <Block style={styles.modeBlock}>
             <ModePicker checkout={checkout} />

@@ -20,10 +20,12 @@ export function ModePicker({ checkout }: { checkout: Checkout }) {
   const tileStyle = { flexBasis: MIN_TILE_WIDTH * useWindowDimensions().fontScale };
   const rangeNotice = address && formatRangeNotice(restaurant, address);
 
-  function selectMode(mode: typeof selectedMode) {
+  async function selectMode(mode: typeof selectedMode) {
     setMode(mode);
-    const hasNoAddress = checkout.addressesQuery.data?.length === 0;
-    if (mode === 'delivery' && hasNoAddress) checkout.openSheet('new_address');
+    if (mode !== 'delivery') return;
+    const { data: loadedAddresses, refetch } = checkout.addressesQuery;
+    const addresses = loadedAddresses ?? (await refetch({ cancelRefetch: false })).data;
+    if (addresses?.length === 0) checkout.openSheet('new_address');
   }
 
   return (
@@ -38,7 +40,7 @@ export function ModePicker({ checkout }: { checkout: Checkout }) {
               subtitle={formatModeDetail(restaurant, mode, isAvailable)}
               isSelected={isAvailable && mode === selectedMode}
               isDisabled={!isAvailable}
-              onPress={() => selectMode(mode)}
+              onPress={() => void selectMode(mode)}
               style={tileStyle}
             />
           );
