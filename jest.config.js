@@ -16,6 +16,8 @@ const ES_MODULE_PACKAGES = [
   '@google/react-native-make-payment',
 ];
 
+const RETRY_SETUP_PATH = '<rootDir>/test/support/retry-emulator-faults.ts';
+
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev|functions)/(lib|dist)/'],
@@ -42,7 +44,7 @@ const defineNativeProject = (platform) => ({
     ],
   },
   resolver: '<rootDir>/test/screens/support/resolver.js',
-  setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/test/screens/support/setup.ts', RETRY_SETUP_PATH],
   transformIgnorePatterns: [
     `/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`,
     '/node_modules/(react-native-reanimated/plugin|@react-native/babel-preset)/',
@@ -62,6 +64,7 @@ module.exports = {
     {
       ...defineNodeProject('e2e', 'test/e2e'),
       globalSetup: '<rootDir>/test/e2e/support/global-setup.ts',
+      setupFilesAfterEnv: [RETRY_SETUP_PATH],
     },
   ],
 };

@@ -1,3 +1,5 @@
+import '@/test/support/retry-emulator-faults';
+
 import { runScheduledFunctions } from '@/dev/backend/scheduled-tasks';
 import { getWebhookSecret } from '@/test/fakes/fake-restaurant';
 import { buildMenuCategory, buildMenuItem, buildRestaurant } from '@/test/support/catalog-builders';

@@ -1,4 +1,6 @@
 // Uses no schema, client or signing code of the project, so that a change to the wire format fails.
+import '@/test/support/retry-emulator-faults';
+
 import { createHmac, randomUUID } from 'node:crypto';
 
 import { DEV_PROJECT_ID, getPorts } from '@/dev/ports';

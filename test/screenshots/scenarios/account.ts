@@ -42,6 +42,20 @@ export const ACCOUNT_SCENARIOS: ScenarioTable = {
     await captureState('offline', 'You’re offline');
   },
 
+  'password-old-session': async (page, captureState) => {
+    await launchApp(page, '/account', { account: await createDiner() });
+    await page.route(/accounts:update/, (route) =>
+      route.fulfill({
+        status: 400,
+        json: { error: { message: 'CREDENTIAL_TOO_OLD_LOGIN_AGAIN' } },
+      }),
+    );
+    await pressButton(page, 'Change password');
+    await fillFields(page, { 'New password': 'a-new-password' });
+    await pressButton(page, 'Save password');
+    await captureState('confirm', 'Confirm it’s you');
+  },
+
   'add-card': async (page, captureState) => {
     await launchApp(page, '/account', { account: await createDiner() });
     await captureState('account-empty', 'No saved addresses');

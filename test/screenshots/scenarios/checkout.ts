@@ -1,6 +1,7 @@
 import type { Page } from 'playwright-core';
 
 import type { PlaceOrderResult } from '@/domain/schemas/order-request';
+import type { Restaurant } from '@/domain/schemas/restaurant';
 import { pressButton, selectRadio } from '@/test/e2e/support/steps';
 import {
   createRestaurant,
@@ -45,10 +46,8 @@ async function openCheckout(page: Page, options: LaunchOptions) {
   await pressButton(page, /^Checkout/);
 }
 
-async function openCheckoutWithHours(page: Page, openTime: string, closeTime: string) {
-  const { restaurant, coordinates } = await createRestaurant({
-    hours: buildDailyHours(openTime, closeTime),
-  });
+async function openRestaurantCheckout(page: Page, overrides: Partial<Restaurant>) {
+  const { restaurant, coordinates } = await createRestaurant(overrides);
   await openCheckout(page, {
     account: await createDinerWithCards(),
     cart: { ...THAI_CART, restaurant },
@@ -125,12 +124,17 @@ export const CHECKOUT_SCENARIOS: ScenarioTable = {
   },
 
   'checkout-opens-later': async (page, captureState) => {
-    await openCheckoutWithHours(page, '20:00', '23:00');
+    await openRestaurantCheckout(page, { hours: buildDailyHours('20:00', '23:00') });
     await captureState('default', 'is closed right now');
   },
 
+  'checkout-paused': async (page, captureState) => {
+    await openRestaurantCheckout(page, { acceptingOrders: false });
+    await captureState('default', 'has paused ASAP orders');
+  },
+
   'checkout-closed': async (page, captureState) => {
-    await openCheckoutWithHours(page, '07:00', '15:00');
+    await openRestaurantCheckout(page, { hours: buildDailyHours('07:00', '15:00') });
     await captureState('default', 'is closed for today');
   },
 };

@@ -1,5 +1,6 @@
 import { addMinutes } from 'date-fns/addMinutes';
 
+import { MESSAGE_PAGE_SIZE } from '@/constants/chat';
 import type { Order } from '@/domain/schemas/order';
 import { fillFields, pressButton, selectRadio } from '@/test/e2e/support/steps';
 import { backend } from '@/test/screenshots/support/backend';
@@ -43,6 +44,21 @@ export const HELP_SCENARIOS: ScenarioTable = {
     await selectRadio(page, /Kumo Ramen/);
     await reportOffline(page);
     await captureState('offline', 'You’re offline');
+  },
+
+  'chat-long': async (page, captureState) => {
+    const account = await createDiner();
+    const order = await createOrder(account);
+    await Promise.all(
+      Array.from({ length: MESSAGE_PAGE_SIZE / 2 }, () => createConversation(order)),
+    );
+    await launchApp(page, `/order/${order.id}/chat`, { account });
+    await page.getByRole('button', { name: 'Show earlier messages' }).scrollIntoViewIfNeeded();
+    await captureState('earlier-messages', 'Show earlier messages');
+    // The rules end the listener on its next event after the order changes its owner.
+    await createOrder(account, { id: order.id, userId: 'another-diner' });
+    await writeChatMessage(backend.firestore, order, { authorRole: 'diner', text: 'Hello?' });
+    await captureState('reconnecting', 'Some messages may be missing');
   },
 
   chat: async (page, captureState) => {

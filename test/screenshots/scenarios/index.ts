@@ -10,17 +10,16 @@ import { ORDER_SCENARIOS } from './orders';
 import { RESTAURANT_SCENARIOS } from './restaurant';
 import { SIGN_IN_SCENARIOS } from './sign-in';
 
-export const SCENARIOS: NamedScenario[] = [
-  DISCOVER_SCENARIOS,
-  RESTAURANT_SCENARIOS,
-  CART_SCENARIOS,
-  SIGN_IN_SCENARIOS,
-  CHECKOUT_SCENARIOS,
-  ORDER_SCENARIOS,
-  ACCOUNT_SCENARIOS,
-  HELP_SCENARIOS,
-  APP_WIDE_SCENARIOS,
-].flatMap((table) => Object.entries(table));
+/** Each group has a file in test/e2e/accessibility. */
+export const SCENARIO_GROUPS = {
+  browsing: { ...DISCOVER_SCENARIOS, ...RESTAURANT_SCENARIOS },
+  checkout: { ...CART_SCENARIOS, ...CHECKOUT_SCENARIOS },
+  orders: { ...ORDER_SCENARIOS, ...HELP_SCENARIOS },
+  account: { ...SIGN_IN_SCENARIOS, ...ACCOUNT_SCENARIOS },
+  appWide: APP_WIDE_SCENARIOS,
+};
+
+const SCENARIOS = Object.values(SCENARIO_GROUPS).flatMap((table) => Object.entries(table));
 
 /** Returns the scenarios whose name contains one of `filters`, or all of them without a filter. */
 export function selectScenarios(filters: string[]): NamedScenario[] {

@@ -1,13 +1,13 @@
 import axe from 'axe-core';
 import type { Browser, Page } from 'playwright-core';
 
-import { SCENARIOS } from '@/test/screenshots/scenarios';
 import { backend } from '@/test/screenshots/support/backend';
 import { runScenario } from '@/test/screenshots/support/scenario';
+import type { ScenarioTable } from '@/test/screenshots/support/scenario';
 import { forEachVariant, selectVariants } from '@/test/screenshots/support/variants';
 import type { Variant } from '@/test/screenshots/support/variants';
 
-import { launchBrowser } from './support/browser';
+import { launchBrowser } from './browser';
 
 const THEMES = selectVariants(['light', 'dark']);
 const SCENARIO_TIMEOUT_MS = 300_000;
@@ -35,19 +35,22 @@ async function listViolations(page: Page, { colorScheme }: Variant): Promise<str
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html} ${node.failureSummary}`));
 }
 
-test.concurrent.each(SCENARIOS)(
-  'axe finds no serious violation in any state of %s',
-  async (_name, scenario) => {
-    const violations: string[] = [];
+/** Defines one test for each of `scenarios`. Several files call it, so that they run in parallel. */
+export function defineAxeTests(scenarios: ScenarioTable) {
+  test.each(Object.entries(scenarios))(
+    'axe finds no serious violation in any state of %s',
+    async (_name, scenario) => {
+      const violations: string[] = [];
 
-    await runScenario(browser, scenario, (page, stateName) =>
-      forEachVariant(page, THEMES, async (variant) => {
-        const lines = await listViolations(page, variant);
-        violations.push(...lines.map((line) => `${stateName} (${variant.name}) ${line}`));
-      }),
-    );
+      await runScenario(browser, scenario, (page, stateName) =>
+        forEachVariant(page, THEMES, async (variant) => {
+          const lines = await listViolations(page, variant);
+          violations.push(...lines.map((line) => `${stateName} (${variant.name}) ${line}`));
+        }),
+      );
 
-    expect(violations).toEqual([]);
-  },
-  SCENARIO_TIMEOUT_MS,
-);
+      expect(violations).toEqual([]);
+    },
+    SCENARIO_TIMEOUT_MS,
+  );
+}

@@ -1,0 +1,4 @@
+import { defineAxeTests } from '@/test/e2e/support/axe-tests';
+import { SCENARIO_GROUPS } from '@/test/screenshots/scenarios';
+
+defineAxeTests(SCENARIO_GROUPS.orders);
