@@ -123,3 +123,6 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: medium, fontSize: 12, lineHeight: 16 },
   captionStrong: { fontFamily: bold, fontSize: 12, lineHeight: 16 },
 } as const satisfies Record<string, TextStyle>;
+
+/** Four tab labels fit a 320-point screen up to this text scale. */
+export const MAX_TAB_LABEL_SCALE = 1.3;

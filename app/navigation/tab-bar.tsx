@@ -12,16 +12,13 @@ import type { IconSource } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { TAB_LIST_PROPS } from '@/constants/accessibility';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { MAX_TAB_LABEL_SCALE, RADII, SIZES, SPACING } from '@/constants/tokens';
 import { useCart } from '@/contexts/cart-context';
 import { countItems } from '@/domain/cart';
 import { createThemedStyles } from '@/hooks/use-theme';
 import { playHaptic } from '@/services/haptics';
 import type { TabParamList } from '@/types/routes';
 import { formatCount } from '@/utils/format-number';
-
-/** Four labels fit a 320-point screen up to this text scale. */
-const MAX_LABEL_SCALE = 1.4;
 
 const TAB_ICONS: Record<keyof TabParamList, IconSource> = {
   Discover: silverwareIcon,
@@ -80,7 +77,7 @@ function TabButton({ name, itemCount, isSelected, onPress }: TabButtonProps) {
       <Text
         variant="captionStrong"
         color={isSelected ? 'text' : 'textSecondary'}
-        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        maxFontSizeMultiplier={MAX_TAB_LABEL_SCALE}
       >
         {name}
       </Text>

@@ -12,7 +12,9 @@ import {
 } from '@/test/screenshots/support/diner-fixtures';
 import { reportOffline, stallRequests } from '@/test/screenshots/support/network';
 import type { ScenarioTable } from '@/test/screenshots/support/scenario';
+import { waitUntilSettled } from '@/test/screenshots/support/wait-until-settled';
 import { writeChatMessage } from '@/test/support/chat-messages';
+import { waitUntil } from '@/test/support/wait-until';
 
 async function createConversation(order: Order) {
   const messages = [
@@ -53,7 +55,14 @@ export const HELP_SCENARIOS: ScenarioTable = {
       Array.from({ length: MESSAGE_PAGE_SIZE / 2 }, () => createConversation(order)),
     );
     await launchApp(page, `/order/${order.id}/chat`, { account });
-    await page.getByRole('button', { name: 'Show earlier messages' }).scrollIntoViewIfNeeded();
+    const earlierButton = page.getByRole('button', { name: 'Show earlier messages' });
+    // Each scroll renders more rows, which moves the button up again.
+    await waitUntil(async () => {
+      await earlierButton.scrollIntoViewIfNeeded();
+      await waitUntilSettled(page);
+      const bounds = await earlierButton.boundingBox();
+      return bounds !== null && bounds.y > 0;
+    });
     await captureState('earlier-messages', 'Show earlier messages');
     // The rules end the listener on its next event after the order changes its owner.
     await createOrder(account, { id: order.id, userId: 'another-diner' });

@@ -1,5 +1,7 @@
 import type { Page } from 'playwright-core';
 
+import { MAX_TAB_LABEL_SCALE } from '@/constants/tokens';
+
 import { waitUntilSettled } from './wait-until-settled';
 
 export interface Variant {
@@ -44,6 +46,10 @@ async function applyVariant(page: Page, { colorScheme, viewport, textScalePercen
     // On a resize, the dev entry reports this property as `fontScale`.
     window.visualViewport?.dispatchEvent(new Event('resize'));
   }, `${textScalePercent}%`);
+  // react-native-web ignores maxFontSizeMultiplier, which limits the tab labels on a phone.
+  const tabScalePercent = Math.min(textScalePercent, MAX_TAB_LABEL_SCALE * 100);
+  await page.addStyleTag({ content: `[role=tablist] { text-size-adjust: ${tabScalePercent}% }` });
+  await waitUntilSettled(page);
 }
 
 /** Calls `inspectVariant` with the page settled in each variant, then restores the light one. */
@@ -54,7 +60,6 @@ export async function forEachVariant(
 ): Promise<void> {
   for (const variant of variants) {
     await applyVariant(page, variant);
-    await waitUntilSettled(page);
     await inspectVariant(variant);
   }
   await applyVariant(page, LIGHT_VARIANT);
