@@ -12,7 +12,7 @@ export function parseEmail(text: string): string | undefined {
 export function getEmailError(text: string): string | undefined {
   if (parseEmail(text)) return undefined;
   if (!text.trim()) return 'Enter your e-mail';
-  if (!text.includes('@')) return 'Add the @, as in sam@example.com';
+  if (!text.includes('@')) return 'Add the @, as in you@example.com';
   if (!/@.+\.\S/.test(text)) return 'Add the domain after the @, such as example.com';
   return 'Check this e-mail for spaces or typos';
 }
