@@ -130,8 +130,8 @@ describe('without a connection', () => {
     await screen.findByText('The kitchen has your order.');
 
     await disableNetwork(connection.firestore);
-    await updateOrder(order, { status: 'ready' });
     await screen.findByRole('alert', { name: /^Reconnecting/ });
+    await updateOrder(order, { status: 'ready' });
     expect(screen.getByText('The kitchen has your order.')).toBeOnTheScreen();
     await enableNetwork(connection.firestore);
 
